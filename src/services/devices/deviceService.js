@@ -1,0 +1,3 @@
+export function createDeviceService() {
+  return { loadDevices: async () => {} };
+}

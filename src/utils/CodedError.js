@@ -1,0 +1,11 @@
+/**
+ * An error that callers branch on and screens translate by `code`.
+ * `message` is technical English and is never shown to users.
+ */
+export default class CodedError extends Error {
+  constructor(code, message) {
+    super(message);
+    this.name = 'CodedError';
+    this.code = code;
+  }
+}

@@ -1,0 +1,31 @@
+import initializeSqlJs from 'sql.js';
+import { createSqlJsDatabase } from '../../dev/adapters/sqlJsDatabase';
+import { migrateDatabase } from '../../src/database/migrations';
+
+/** Options for `describe.each`: the oldest engine that we can run, with both platforms' binding. */
+export const DATABASE_VARIANTS = [
+  { engine: 'legacy', platform: 'android' },
+  { engine: 'legacy', platform: 'ios' },
+  { engine: 'current', platform: 'ios' },
+];
+
+const ENGINE_LOADERS = {
+  current: () => initializeSqlJs(),
+  legacy: async () => require('sql.js-legacy'), // SQLite 3.11
+};
+
+/** Opens an in-memory Database without tables. */
+export async function openEmptyDatabase({
+  engine = 'current',
+  platform = 'android',
+} = {}) {
+  const { Database } = await ENGINE_LOADERS[engine]();
+  return createSqlJsDatabase(new Database(), platform);
+}
+
+/** Opens an in-memory Database with the current schema. */
+export async function openTestDatabase(options) {
+  const database = await openEmptyDatabase(options);
+  await migrateDatabase(database);
+  return database;
+}
