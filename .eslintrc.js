@@ -30,7 +30,7 @@ const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
     target: `./src/${layer}`,
     from: './src',
-    except: [layer, ...allowedLayers].map(name => `./${name}`),
+    except: [...new Set([layer, ...allowedLayers])].map(name => `./${name}`),
   })),
   { target: './App.jsx', from: './src/platform' },
   {
