@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  activateDevice,
+  deleteDevice,
+  eraseKeptDevice,
+  selectActiveDeviceId,
+  selectDevices,
+  selectKeptDevices,
+  setDemoMode,
+  updateDevice,
+  updateProfile,
+} from '../store/slices/devicesSlice';
+import { localizeDevice } from '../utils/localizeDevice';
+
+/** The saved devices and their actions. An action that stores data resolves with whether it succeeded. */
+export default function useDevices() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const storedDevices = useSelector(selectDevices);
+  const keptDevices = useSelector(selectKeptDevices);
+  const activeDeviceId = useSelector(selectActiveDeviceId);
+
+  const devices = useMemo(
+    () => storedDevices.map(device => localizeDevice(device, t)),
+    [storedDevices, t],
+  );
+
+  const actions = useMemo(() => {
+    const bindThunk =
+      createThunk =>
+      async (...parameters) => {
+        try {
+          await dispatch(createThunk(...parameters));
+          return true;
+        } catch {
+          return false;
+        }
+      };
+    return {
+      selectDevice: id => dispatch(activateDevice(id)),
+      updateDevice: bindThunk(updateDevice),
+      updateProfile: bindThunk(updateProfile),
+      deleteDevice: bindThunk(deleteDevice),
+      eraseKeptDevice: bindThunk(eraseKeptDevice),
+      setDemoMode: bindThunk(setDemoMode),
+    };
+  }, [dispatch]);
+
+  return { devices, keptDevices, activeDeviceId, ...actions };
+}
