@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { createServiceThunk } from '../createServiceThunk';
 
 const devicesSlice = createSlice({
   name: 'devices',
@@ -20,12 +21,8 @@ export function subscribeToServices({ deviceService }, dispatch) {
   );
 }
 
-/** Creates a thunk creator that passes its parameters to `deviceService[methodName]`. */
-const createDeviceThunk =
-  methodName =>
-  (...parameters) =>
-  (dispatch, getState, { deviceService }) =>
-    deviceService[methodName](...parameters);
+const createDeviceThunk = methodName =>
+  createServiceThunk('deviceService', methodName);
 
 export const activateDevice = createDeviceThunk('selectDevice');
 export const saveDevice = createDeviceThunk('saveDevice');
