@@ -11,7 +11,7 @@ const PURE_LAYERS = ['battery', 'protocol', 'config', 'utils'];
 const ALLOWED_IMPORTS = {
   navigation: ['screens', 'components', 'hooks', ...PURE_LAYERS],
   screens: ['components', 'hooks', ...PURE_LAYERS],
-  components: ['hooks', ...PURE_LAYERS],
+  components: ['hooks', 'locales', ...PURE_LAYERS],
   hooks: ['store', ...PURE_LAYERS],
   store: ['services', ...PURE_LAYERS],
   services: ['database', 'simulator', 'logger', ...PURE_LAYERS],

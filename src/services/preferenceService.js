@@ -18,9 +18,13 @@ export function createPreferenceService({ preferenceStorage }) {
 
     getPreferences: () => preferences,
 
+    /** Unreadable preferences do not keep the app from starting: the defaults delete and write nothing. */
     async loadPreferences() {
-      const storedText = await preferenceStorage.getItem(STORAGE_KEY);
-      publishPreferences({ ...DEFAULT_PREFERENCES, ...JSON.parse(storedText) });
+      const storedPreferences = await preferenceStorage
+        .getItem(STORAGE_KEY)
+        .then(JSON.parse)
+        .catch(() => null);
+      publishPreferences({ ...DEFAULT_PREFERENCES, ...storedPreferences });
     },
 
     /** Applies `changes` at once, and takes them back if they cannot be stored. */

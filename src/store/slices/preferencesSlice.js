@@ -1,1 +1,38 @@
-export default (state = {}) => state;
+import { createSlice } from '@reduxjs/toolkit';
+import { showSaveFailure } from './toastSlice';
+
+const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: { values: null },
+  reducers: {
+    preferencesChanged(state, action) {
+      state.values = action.payload;
+    },
+  },
+});
+
+const { preferencesChanged } = preferencesSlice.actions;
+
+export function subscribeToServices({ preferenceService }, dispatch) {
+  preferenceService.on('changed', preferences =>
+    dispatch(preferencesChanged(preferences)),
+  );
+}
+
+/** Resolves with whether the changes were stored. */
+export const updatePreferences =
+  changes =>
+  async (dispatch, getState, { preferenceService }) => {
+    try {
+      await preferenceService.updatePreferences(changes);
+      return true;
+    } catch {
+      dispatch(showSaveFailure());
+      return false;
+    }
+  };
+
+/** Null until the preferences are loaded. */
+export const selectPreferences = state => state.preferences.values;
+
+export default preferencesSlice.reducer;

@@ -1,1 +1,29 @@
-export default (state = {}) => state;
+import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+
+export const startServices = createAsyncThunk(
+  'startup/start',
+  (_, { extra: services }) => services.start(),
+);
+
+export const stopServices = () => (dispatch, getState, services) =>
+  services.stop();
+
+const startupSlice = createSlice({
+  name: 'startup',
+  initialState: { isReady: false, errorCode: null },
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(startServices.fulfilled, () => ({
+        isReady: true,
+        errorCode: null,
+      }))
+      .addCase(startServices.rejected, (state, { error }) => {
+        state.errorCode =
+          error.code === 'databaseTooNew' ? error.code : 'databaseUnreadable';
+      }),
+});
+
+export const selectStartup = state => state.startup;
+
+export default startupSlice.reducer;

@@ -1,0 +1,18 @@
+/** The icon and the theme colours of each kind of message. */
+export const TONES = {
+  info: { icon: 'information-outline', color: 'primary', fillColor: 'surface' },
+  success: {
+    icon: 'check-circle',
+    color: 'success',
+    fillColor: 'successContainer',
+  },
+  warning: { icon: 'alert', color: 'warning', fillColor: 'warningContainer' },
+  error: { icon: 'alert-circle', color: 'error', fillColor: 'errorContainer' },
+};
+
+/** The theme colour of a value with each severity. */
+export const SEVERITY_COLORS = {
+  normal: 'onSurface',
+  warning: 'warning',
+  critical: 'error',
+};

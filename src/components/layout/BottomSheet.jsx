@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../config/theme/dimensions';
+import useThemedStyles from '../../hooks/useThemedStyles';
+import ThemedText from '../common/ThemedText';
+
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
+/**
+ * A modal sheet, open while it is mounted. Without `onDismiss` only its own buttons close it.
+ * iOS presents one modal at a time, so a flow changes the content of one sheet and does not mount a second.
+ */
+export default function BottomSheet({
+  title,
+  message,
+  onDismiss = () => {},
+  footer,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + SPACING.lg }]}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
+        >
+          <View style={styles.handle} />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <View style={styles.header}>
+              <ThemedText role="heading" variant="title">
+                {title}
+              </ThemedText>
+              {message ? (
+                <ThemedText color="onSurfaceVariant">{message}</ThemedText>
+              ) : null}
+            </View>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const createStyles = ({ colors, radii }) =>
+  StyleSheet.create({
+    backdrop: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      backgroundColor: colors.backdrop,
+    },
+    sheet: {
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: 560,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderBottomWidth: 0,
+      borderColor: colors.outlineVariant,
+      backgroundColor: colors.background,
+    },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginVertical: SPACING.sm,
+      borderRadius: 2,
+      backgroundColor: colors.outlineVariant,
+    },
+    content: {
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.xl,
+      paddingVertical: SPACING.sm,
+    },
+    header: { gap: SPACING.xs },
+    footer: {
+      gap: SPACING.xs,
+      paddingHorizontal: SPACING.xl,
+      paddingTop: SPACING.sm,
+    },
+  });

@@ -1,0 +1,118 @@
+import { getCellStatistics, getDeltaSeverity } from '../battery/cellStatistics';
+
+const COLD_THRESHOLD_C = 5;
+
+/** The warmest probe, or the coldest one when it is near freezing. */
+function selectTemperature({ tempsC }) {
+  if (!tempsC?.length) {
+    return null;
+  }
+  const lowestC = Math.min(...tempsC);
+  return lowestC < COLD_THRESHOLD_C ? lowestC : Math.max(...tempsC);
+}
+
+const selectCellStatistic = name => reading =>
+  getCellStatistics(reading.cellV)?.[name] ?? null;
+
+/**
+ * @typedef {object} Metric
+ * @property {string} quantity A key of QUANTITIES.
+ * @property {string} icon
+ * @property {(reading: import('../types/battery').Reading) => number|null} selectValue
+ * @property {(value: number) => 'normal'|'warning'|'critical'} [getSeverity]
+ * @property {string} [historyMetric] The History chart that shows this metric over time.
+ */
+
+/**
+ * The values that a tile can show, by key. The label of each is `metrics.<key>`.
+ *
+ * @type {Object<string, Metric>}
+ */
+export const METRICS = {
+  packV: {
+    quantity: 'packVoltage',
+    icon: 'alpha-v-circle-outline',
+    selectValue: reading => reading.packV,
+    historyMetric: 'packV',
+  },
+  currentA: {
+    quantity: 'current',
+    icon: 'alpha-a-circle-outline',
+    selectValue: reading => reading.currentA,
+    historyMetric: 'currentA',
+  },
+  powerW: {
+    quantity: 'power',
+    icon: 'flash-outline',
+    selectValue: reading => reading.powerW,
+    historyMetric: 'powerW',
+  },
+  temperature: {
+    quantity: 'temperature',
+    icon: 'thermometer',
+    selectValue: selectTemperature,
+    historyMetric: 'temperatures',
+  },
+  cellDeltaMv: {
+    quantity: 'cellDelta',
+    icon: 'triangle-outline',
+    selectValue: selectCellStatistic('deltaMv'),
+    getSeverity: getDeltaSeverity,
+    historyMetric: 'cells',
+  },
+  cycles: {
+    quantity: 'count',
+    icon: 'autorenew',
+    selectValue: reading => reading.cycles,
+  },
+  socPct: {
+    quantity: 'percent',
+    icon: 'battery-70',
+    selectValue: reading => reading.socPct,
+    historyMetric: 'socPct',
+  },
+  remainingAh: {
+    quantity: 'charge',
+    icon: 'battery-arrow-down-outline',
+    selectValue: reading => reading.remainingAh,
+    historyMetric: 'socPct',
+  },
+  capacityAh: {
+    quantity: 'charge',
+    icon: 'battery-outline',
+    selectValue: reading => reading.capacityAh,
+  },
+  sohPct: {
+    quantity: 'percent',
+    icon: 'heart-pulse',
+    selectValue: reading => reading.sohPct,
+  },
+  maxCellV: {
+    quantity: 'cellVoltage',
+    icon: 'arrow-collapse-up',
+    selectValue: selectCellStatistic('maxV'),
+    historyMetric: 'cells',
+  },
+  minCellV: {
+    quantity: 'cellVoltage',
+    icon: 'arrow-collapse-down',
+    selectValue: selectCellStatistic('minV'),
+    historyMetric: 'cells',
+  },
+  averageCellV: {
+    quantity: 'cellVoltage',
+    icon: 'approximately-equal',
+    selectValue: selectCellStatistic('averageV'),
+    historyMetric: 'cells',
+  },
+  mosTempC: {
+    quantity: 'temperature',
+    icon: 'chip',
+    selectValue: reading => reading.mosTempC,
+  },
+  balanceA: {
+    quantity: 'balanceCurrent',
+    icon: 'swap-vertical',
+    selectValue: reading => reading.balanceA,
+  },
+};

@@ -1,0 +1,5 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
+
+export const MIN_TOUCH_SIZE = 48;
+
+export const MAX_CONTENT_WIDTH = 1040;

@@ -1,0 +1,19 @@
+import { createInstance } from 'i18next';
+import { FALLBACK_LANGUAGE } from '../config/languages';
+import en from './en';
+
+const RESOURCES = { en: { translation: en } };
+
+/** Creates an i18next instance that can translate at once. */
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: FALLBACK_LANGUAGE,
+    resources: RESOURCES,
+    initAsync: false,
+    // React Native renders strings as text, and a device name can hold any character.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
