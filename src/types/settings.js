@@ -11,11 +11,17 @@
 /** @typedef {{key: string, oldValue: number, newValue: number}} SettingChange */
 
 /**
+ * The editor's typed text by setting key; `0` or `1` for a switch. An untouched field is null.
+ *
+ * @typedef {Object<string, string|null>} SettingEdits
+ */
+
+/**
  * The reason why a value cannot be written.
  *
  * @typedef {object} SettingIssue
  * @property {string} key
- * @property {'empty'|'notANumber'|'notWritable'|'outOfRange'|'mustBeBelow'|'mustBeAbove'|'mustNotExceed'|'mustReach'} code
+ * @property {'empty'|'notANumber'|'ambiguousSeparator'|'notWritable'|'outOfRange'|'mustBeBelow'|'mustBeAbove'|'mustNotExceed'|'mustReach'} code
  * @property {string} [otherKey] The other setting of a violated ordering rule.
  * @property {number} [otherValue]
  */

@@ -11,13 +11,20 @@ import {
 
 const RETRYABLE_FAILURE_CODES = ['timeout', 'dropped'];
 
-/** Resolves with the failure code of the command, or null if the BMS reported it as processed. */
-async function sendWriteCommand(session, command) {
+/** Resolves with `isSent`, and a `failureCode` that is null if the BMS reported the command as processed. */
+async function sendWriteCommand(session, command, assertWriteAllowed) {
+  let isSent = false;
   try {
-    const status = await session.sendCommand(command);
-    return status === ACKNOWLEDGEMENT_STATUSES.processed ? null : 'refused';
+    const status = await session.sendCommand(command, {
+      assertAllowed() {
+        assertWriteAllowed();
+        isSent = true;
+      },
+    });
+    const isProcessed = status === ACKNOWLEDGEMENT_STATUSES.processed;
+    return { isSent, failureCode: isProcessed ? null : 'refused' };
   } catch (error) {
-    return error.code;
+    return { isSent, failureCode: error.code };
   }
 }
 
@@ -29,6 +36,10 @@ function isRestOfFrameUnchanged(previousRead, read, definition) {
     return maskedFrame;
   });
   return arePayloadsEqual(previousFrame, frame);
+}
+
+function createResultWithoutRead(status, failureCode) {
+  return { status, failureCode, unexpectedChanges: [], read: null };
 }
 
 function evaluateReadBack({ previousRead, read, change, commandFailureCode }) {
@@ -55,11 +66,20 @@ function evaluateReadBack({ previousRead, read, change, commandFailureCode }) {
   return { status, failureCode, unexpectedChanges, read };
 }
 
-async function attemptWrite(session, previousRead, change) {
-  const commandFailureCode = await sendWriteCommand(
+async function attemptWrite({
+  session,
+  previousRead,
+  change,
+  assertWriteAllowed,
+}) {
+  const { isSent, failureCode: commandFailureCode } = await sendWriteCommand(
     session,
     encodeSettingWrite(previousRead.protocol, change.key, change.newValue),
+    assertWriteAllowed,
   );
+  if (!isSent) {
+    return createResultWithoutRead('notApplied', commandFailureCode);
+  }
   const evaluateRead = read =>
     evaluateReadBack({ previousRead, read, change, commandFailureCode });
 
@@ -71,31 +91,21 @@ async function attemptWrite(session, previousRead, change) {
       ? result
       : evaluateRead(await readStableSettings(session, read));
   } catch (error) {
-    return {
-      status: 'unconfirmed',
-      failureCode: error.code,
-      unexpectedChanges: [],
-      read: null,
-    };
+    return createResultWithoutRead('unconfirmed', error.code);
   }
 }
 
 /**
  * Writes one change and compares the whole settings frame with `previousRead`. The read-back decides,
- * whatever the acknowledgement said. A write that provably had no effect is repeated once, if `canRetry()`.
+ * whatever the acknowledgement said. A write that provably had no effect is repeated once.
+ * `assertWriteAllowed` runs immediately before each command is sent, and cancels it by throwing.
  *
  * @returns {Promise<{status: 'applied'|'notApplied'|'unconfirmed', failureCode: string|null, unexpectedChanges: import('../../types/settings').SettingChange[], read: object|null}>}
  */
-export async function writeAndVerify({
-  session,
-  previousRead,
-  change,
-  canRetry,
-}) {
-  const result = await attemptWrite(session, previousRead, change);
+export async function writeAndVerify(options) {
+  const result = await attemptWrite(options);
   const shouldRetry =
     result.status === 'notApplied' &&
-    RETRYABLE_FAILURE_CODES.includes(result.failureCode) &&
-    canRetry();
-  return shouldRetry ? attemptWrite(session, previousRead, change) : result;
+    RETRYABLE_FAILURE_CODES.includes(result.failureCode);
+  return shouldRetry ? attemptWrite(options) : result;
 }

@@ -60,15 +60,15 @@ export async function runWriteTransaction({
         session,
         previousRead,
         change,
-        canRetry: () => getStopCode() === null,
+        assertWriteAllowed,
       });
     setChangeStatus(change.key, status);
     updateReport({ unexpectedChanges });
 
     if (read !== null) {
       await records.saveSettings(read);
-      await records.setUnconfirmedChangeStatus(status);
     }
+    await records.setUnconfirmedChangeStatus(status);
     for (const unexpectedChange of unexpectedChanges) {
       await records.logChange(unexpectedChange, 'sideEffect', 'applied');
     }
