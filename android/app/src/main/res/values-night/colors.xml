@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#9DB1FF</color>
+</resources>
