@@ -1,0 +1,14 @@
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name as appName } from './app.json';
+import { createNativeAdapters } from './src/platform/createNativeAdapters';
+
+const platformAdapters = createNativeAdapters();
+
+function Root() {
+  return <App platformAdapters={platformAdapters} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
