@@ -63,7 +63,6 @@ export function createConnectionService({
         ...options,
         bleId,
         transport: demoTransport,
-        ensureAccess: async () => {},
       });
     }
     return openBluetoothSession({

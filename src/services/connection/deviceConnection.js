@@ -1,7 +1,7 @@
 import { isAccessProblem } from './bluetoothService';
 import { getDisconnectReason, IDLE_STATUS } from './connectionStatus';
 import { createRetrySchedule } from './retrySchedule';
-import { createTimer } from './timer';
+import { createTimer } from '../../utils/timer';
 
 const STALE_AGE_MS = 10000;
 const BAD_FRAME_WARNING_COUNT = 5;

@@ -1,6 +1,6 @@
 import CodedError from '../../utils/CodedError';
 import { isAccessProblem } from './bluetoothService';
-import { createTimer } from './timer';
+import { createTimer } from '../../utils/timer';
 
 const DEVICE_INFO_TIMEOUT_MS = 10000;
 const UNSUPPORTED_DEVICE_CODES = ['notSupportedBms', 'characteristicNotFound'];

@@ -1,5 +1,5 @@
 import CodedError from '../../utils/CodedError';
-import { openBmsSession } from './bmsSession';
+import { openBmsSession } from '../../protocol/jk/session/bmsSession';
 
 /**
  * Permits one session for each `bleId`. A transport addresses links by that id, so
@@ -9,7 +9,7 @@ export function createSessionPool(clock) {
   const sessionsByBleId = new Map();
 
   return {
-    /** @param {import('./bmsSession').SessionOptions} options */
+    /** @param {import('../../protocol/jk/session/bmsSession').SessionOptions} options */
     openSession(options) {
       const { bleId } = options;
       const sessions = sessionsByBleId.get(bleId) ?? new Set();
@@ -24,7 +24,7 @@ export function createSessionPool(clock) {
           await earlierSession.close();
           sessions.delete(earlierSession);
         }
-        await options.ensureAccess();
+        await options.ensureAccess?.();
       }
 
       const session = openBmsSession({

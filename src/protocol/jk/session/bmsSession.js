@@ -1,12 +1,9 @@
-import {
-  encodeDeviceInfoRequest,
-  encodeSettingsRequest,
-} from '../../protocol/jk/commands';
-import { JK_CHARACTERISTIC } from '../../protocol/jk/gatt';
-import { createStreamDecoder } from '../../protocol/jk/streamDecoder';
-import CodedError from '../../utils/CodedError';
+import CodedError from '../../../utils/CodedError';
+import { createTimer } from '../../../utils/timer';
+import { encodeDeviceInfoRequest, encodeSettingsRequest } from '../commands';
+import { JK_CHARACTERISTIC } from '../gatt';
+import { createStreamDecoder } from '../streamDecoder';
 import { createCommandQueue } from './commandQueue';
-import { createTimer } from './timer';
 
 const CONNECT_TIMEOUT_MS = 10000;
 /** Also covers service discovery and the subscription, which have no timeout of their own. */
@@ -17,10 +14,10 @@ const STALL_RECOVERY_TIMEOUT_MS = 5000;
 
 /**
  * @typedef {object} SessionOptions
- * @property {import('../../types/platform').BleTransport} transport
+ * @property {import('../../../types/platform').BleTransport} transport
  * @property {string} bleId
  * @property {boolean} [isReadOnly]
- * @property {() => Promise<void>} ensureAccess Awaited before the first use of `transport`.
+ * @property {() => Promise<void>} [ensureAccess] Awaited before the first use of `transport`.
  * @property {(event: object) => void} onEvent The stream decoder's events,
  *   `{type: 'notification', bytes}` and `{type: 'stall'}`.
  * @property {(error: Error) => void} onFailure The session has closed itself. `error.code` is
@@ -31,15 +28,15 @@ const STALL_RECOVERY_TIMEOUT_MS = 5000;
  * Connects to a BMS, runs its start-up sequence and keeps its stream of cell frames alive.
  * No callback is called synchronously, and none after `close`.
  *
- * @param {SessionOptions & {clock: import('../../types/platform').Clock}} options
- * @returns {import('../../types/connection').BmsSession}
+ * @param {SessionOptions & {clock: import('../../../types/platform').Clock}} options
+ * @returns {import('../../../types/connection').BmsSession}
  */
 export function openBmsSession({
   clock,
   transport,
   bleId,
   isReadOnly = false,
-  ensureAccess,
+  ensureAccess = async () => {},
   onEvent,
   onFailure,
 }) {

@@ -1,5 +1,5 @@
-import CodedError from '../../utils/CodedError';
-import { createTimer } from './timer';
+import CodedError from '../../../utils/CodedError';
+import { createTimer } from '../../../utils/timer';
 
 const COMMAND_TIMEOUT_MS = 3000;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 1000;
@@ -17,7 +17,7 @@ const createClosedError = () =>
  * An acknowledgement names no command, so it belongs to the one in progress.
  *
  * @param {object} dependencies
- * @param {import('../../types/platform').Clock} dependencies.clock
+ * @param {import('../../../types/platform').Clock} dependencies.clock
  * @param {(bytes: Uint8Array) => Promise<void>} dependencies.writeBytes
  */
 export function createCommandQueue({ clock, writeBytes }) {
