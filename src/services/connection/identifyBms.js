@@ -46,8 +46,11 @@ export async function identifyBms({ clock, openSession, signal }) {
       }
     }
 
-    cancel = () =>
+    cancel = () => {
+      // Closed at once, so that the caller can start another identification.
+      session?.close();
       reject(new CodedError('cancelled', 'The identification was aborted.'));
+    };
     if (signal?.aborted) {
       cancel();
       return;
