@@ -18,22 +18,25 @@ export function hasBytesAt(bytes, offset, expectedBytes) {
   return expectedBytes.every((byte, index) => bytes[offset + index] === byte);
 }
 
-/**
- * The first offset from `startOffset` at which one of `markers` begins, or `bytes.length`.
- * A marker that the end of `bytes` truncates also counts: its remainder can still arrive.
- */
-export function findMarker(bytes, startOffset, markers) {
-  for (let offset = startOffset; offset < bytes.length; offset += 1) {
-    for (const marker of markers) {
-      if (
-        bytes[offset] === marker[0] &&
-        hasBytesAt(bytes, offset, marker.slice(0, bytes.length - offset))
-      ) {
-        return offset;
-      }
+function findHeader(bytes, startOffset, header) {
+  let offset = bytes.indexOf(header[0], startOffset);
+  while (offset !== -1) {
+    if (hasBytesAt(bytes, offset, header.slice(0, bytes.length - offset))) {
+      return offset;
     }
+    offset = bytes.indexOf(header[0], offset + 1);
   }
   return bytes.length;
+}
+
+/**
+ * The first offset from `startOffset` at which one of `headers` begins, or `bytes.length`.
+ * A header that the end of `bytes` truncates also counts: its remainder can still arrive.
+ */
+export function findNextHeader(bytes, startOffset, headers) {
+  return Math.min(
+    ...headers.map(header => findHeader(bytes, startOffset, header)),
+  );
 }
 
 export function createDataView(bytes) {

@@ -1,4 +1,4 @@
-import { findMarker, hasBytesAt } from './bytes';
+import { findNextHeader, hasBytesAt } from './bytes';
 import {
   ACKNOWLEDGEMENT_REGISTER,
   COMMAND_HEADER,
@@ -34,7 +34,7 @@ function parseAcknowledgement(bytes) {
 function parseFrame(bytes) {
   // A header inside the frame means that a notification was lost. The checksum alone would
   // accept one such splice in 256.
-  const nextHeaderOffset = findMarker(bytes, HEADER_LENGTH, HEADERS);
+  const nextHeaderOffset = findNextHeader(bytes, HEADER_LENGTH, HEADERS);
   if (nextHeaderOffset < CHECKSUM_OFFSET) {
     const isHeaderComplete = nextHeaderOffset + HEADER_LENGTH <= bytes.length;
     return isHeaderComplete

@@ -1,4 +1,4 @@
-import { concatBytes, findMarker } from './bytes';
+import { concatBytes, findNextHeader } from './bytes';
 
 /**
  * Buffers a byte stream, skips to each header and lets `parseMessage` consume the bytes there.
@@ -13,7 +13,7 @@ export function createMessageSplitter(headers, parseMessage) {
   function push(chunk) {
     const events = [];
     const bytes = concatBytes(buffer, chunk);
-    let offset = findMarker(bytes, 0, headers);
+    let offset = findNextHeader(bytes, 0, headers);
     while (offset < bytes.length) {
       const message = parseMessage(bytes.subarray(offset));
       if (message === null) {
@@ -22,7 +22,7 @@ export function createMessageSplitter(headers, parseMessage) {
       if (message.event !== null) {
         events.push(message.event);
       }
-      offset = findMarker(bytes, offset + message.byteCount, headers);
+      offset = findNextHeader(bytes, offset + message.byteCount, headers);
     }
     buffer = bytes.slice(offset);
     return events;

@@ -82,6 +82,9 @@ export function hasLayoutStructure(frame, protocol) {
   const cellMask = readField(frame, fields.cellMask);
   const isSlotValid = (voltage, slot) =>
     voltage === 0 || (isBitSet(cellMask, slot) && voltage >= CELL_RESOLUTION_V);
+  const slotVoltages = readAllSlots(frame, table);
+  // JK04 has so few fields that a JK02 frame of mostly zeros would pass the other tests.
+  const hasEvidence = protocol !== 'JK04' || sumVoltages(slotVoltages) > 0;
   const maximums = {
     highestCellIndex: slotCount - 1,
     lowestCellIndex: slotCount - 1,
@@ -92,7 +95,8 @@ export function hasLayoutStructure(frame, protocol) {
   };
   return (
     hasValidCellMask(frame, table) &&
-    readAllSlots(frame, table).every(isSlotValid) &&
+    slotVoltages.every(isSlotValid) &&
+    hasEvidence &&
     Object.entries(maximums).every(([key, maximum]) =>
       isFieldAtMost(frame, fields[key], maximum),
     )
