@@ -9,6 +9,7 @@ import {
 } from '../../scripts/captures/decodeNotifications';
 import { encodeSettingWrite } from '../../src/protocol/jk/commands';
 import { FRAME_LENGTH } from '../../src/protocol/jk/frame';
+import { convertToHex } from '../support/convertToHex';
 import { splitBytes } from '../support/splitBytes';
 
 const CHUNK_SIZES = [1, 7, 20, 128, 244, 301, 4096];
@@ -16,10 +17,6 @@ const TOLERANCE = 0.0001;
 
 const captures = readCaptureDirectory(process.env.CAPTURE_DIRECTORY);
 const writeCommands = readWriteCommands(process.env.CAPTURE_DIRECTORY);
-
-function convertToHex(bytes) {
-  return Buffer.from(bytes).toString('hex');
-}
 
 /** Replaces each number in `expected` with a matcher that allows TOLERANCE. */
 function addTolerance(expected) {

@@ -1,6 +1,20 @@
 // The only registers that the app writes. The same register number has different meanings in
 // different protocols, and unlisted registers calibrate, reset or shut down the BMS.
-// The columns are the properties of SettingDefinition.
+
+/** The SettingDefinition property of each column. */
+export const SETTING_COLUMNS = [
+  'key',
+  'group',
+  'register',
+  'length',
+  'offset',
+  'type',
+  'scale',
+  'unit',
+  'min',
+  'max',
+  'step',
+];
 
 /** JK02_32S, in display order within each group. */
 // prettier-ignore

@@ -4,6 +4,7 @@ import {
   JK02_32S_FLAG_ROWS,
   JK02_32S_ROWS,
   JK04_ROWS,
+  SETTING_COLUMNS,
 } from './settingRows';
 
 /**
@@ -32,32 +33,9 @@ export const SUPPORTED_REGISTERS_FIELD = {
 };
 
 function defineSetting(row) {
-  const [
-    key,
-    group,
-    register,
-    length,
-    offset,
-    type,
-    scale,
-    unit,
-    min,
-    max,
-    step,
-  ] = row;
-  return {
-    key,
-    group,
-    register,
-    length,
-    offset,
-    type,
-    scale,
-    unit,
-    min,
-    max,
-    step,
-  };
+  return Object.fromEntries(
+    SETTING_COLUMNS.map((name, index) => [name, row[index]]),
+  );
 }
 
 function defineFlagSetting([key, register, offset, bit]) {

@@ -5,6 +5,7 @@ import {
 } from '../../../src/protocol/jk/commands';
 import { PROTOCOLS } from '../../../src/protocol/jk/protocols';
 import { getSettingDefinitions } from '../../../src/protocol/jk/settingsTable';
+import { convertToHex } from '../../support/convertToHex';
 
 /** Shutdown, restart, name, passcodes, factory reset, erase and firmware download. */
 const DESTRUCTIVE_REGISTERS = [0x65, 0x66, 0x9b, 0x9c, 0x9d, 0xa0, 0xa3, 0xff];
@@ -23,10 +24,6 @@ const FORBIDDEN_REGISTERS = {
   JK02_32S: [...JK02_PRESET_AND_CALIBRATION_REGISTERS, 0x26, 0x6c],
   JK04: [0x44, 0x58],
 };
-
-function convertToHex(bytes) {
-  return Buffer.from(bytes).toString('hex');
-}
 
 function encodeRawValue(protocol, key, value) {
   return Buffer.from(encodeSettingWrite(protocol, key, value)).readInt32LE(6);

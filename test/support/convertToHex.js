@@ -1,0 +1,3 @@
+export function convertToHex(bytes) {
+  return Buffer.from(bytes).toString('hex');
+}
