@@ -1,3 +1,3 @@
 export const DEMO_DEVICE_ID = 'demo';
 export const MAX_DEVICE_NAME_LENGTH = 32;
-export const SCAN_DURATION_MS = 10000;
+export const SCAN_DURATION_S = 10;
