@@ -12,9 +12,10 @@ import {
   updateDevice,
   updateProfile,
 } from '../store/slices/devicesSlice';
+import { showSaveFailure } from '../store/slices/toastSlice';
 import { localizeDevice } from '../utils/localizeDevice';
 
-/** The saved devices and their actions. An action that stores data resolves with whether it succeeded. */
+/** The saved devices and their actions. An action that stores data resolves with whether it succeeded, and shows a toast if not. */
 export default function useDevices() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -35,6 +36,7 @@ export default function useDevices() {
           await dispatch(createThunk(...parameters));
           return true;
         } catch {
+          dispatch(showSaveFailure());
           return false;
         }
       };

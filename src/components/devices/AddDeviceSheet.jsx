@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { SPACING } from '../../config/theme/dimensions';
+import useAddDeviceForm from '../../hooks/useAddDeviceForm';
+import useBmsIdentity from '../../hooks/useBmsIdentity';
+import ActionButton from '../common/ActionButton';
+import BottomSheet from '../layout/BottomSheet';
+import BluetoothProblemBanner from './BluetoothProblemBanner';
+import BmsIdentityCard from './BmsIdentityCard';
+import DeviceNameField from './DeviceNameField';
+import KeptHistoryChoice from './KeptHistoryChoice';
+import ProtocolChoice from './ProtocolChoice';
+
+const EXPLAINED_ERROR_CODES = ['notSupportedBms', 'connectFailed'];
+
+/** Identifies the BMS of `scanResult`, then names and saves it. A logger is only named. */
+export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
+  const { t } = useTranslation();
+  const isLogger = scanResult.category === 'logger';
+  const { identity, errorCode, retryIdentification } = useBmsIdentity(
+    isLogger ? null : scanResult.bleId,
+  );
+  const form = useAddDeviceForm({ scanResult, identity, onSaved, onClose });
+  const name = scanResult.name ?? t('devices.scan.unnamed');
+  const cancelButton = (
+    <ActionButton variant="text" label={t('common.cancel')} onPress={onClose} />
+  );
+
+  if (errorCode !== null) {
+    const isExplained = EXPLAINED_ERROR_CODES.includes(errorCode);
+    return (
+      <BottomSheet
+        title={t(
+          `devices.add.${isExplained ? errorCode : 'connectFailed'}.title`,
+        )}
+        message={isExplained && t(`devices.add.${errorCode}.message`, { name })}
+        onDismiss={onClose}
+        footer={
+          <>
+            <ActionButton
+              label={t('common.retry')}
+              onPress={retryIdentification}
+            />
+            {cancelButton}
+          </>
+        }
+      >
+        <BluetoothProblemBanner />
+      </BottomSheet>
+    );
+  }
+
+  if (!isLogger && identity === null) {
+    return (
+      <BottomSheet
+        title={t('devices.add.connecting.title', { name })}
+        message={t('devices.add.connecting.message')}
+        onDismiss={onClose}
+        footer={cancelButton}
+      >
+        <ActivityIndicator
+          size="large"
+          aria-label={t('common.loading')}
+          style={styles.spinner}
+        />
+      </BottomSheet>
+    );
+  }
+
+  return (
+    <BottomSheet
+      title={t(isLogger ? 'devices.add.loggerTitle' : 'devices.add.bmsTitle')}
+      message={isLogger && t('devices.add.loggerMessage')}
+      onDismiss={form.dismissSheet}
+      footer={
+        <>
+          <ActionButton
+            label={t('common.save')}
+            disabled={!form.canSave}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+          {cancelButton}
+        </>
+      }
+    >
+      <DeviceNameField form={form} />
+      {identity && <BmsIdentityCard identity={identity} />}
+      {form.keptDevices.length > 0 && (
+        <KeptHistoryChoice
+          keptDevices={form.keptDevices}
+          value={form.historyChoice}
+          onChange={form.setHistoryChoice}
+        />
+      )}
+      {identity && (
+        <ProtocolChoice
+          detectedProtocol={identity.protocol}
+          selectedProtocol={form.selectedProtocol}
+          onChange={form.setProtocolChoice}
+        />
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { marginVertical: SPACING.xxl } });

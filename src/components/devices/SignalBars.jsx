@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+const BARS = [
+  { height: 6, minRssi: -Infinity },
+  { height: 11, minRssi: -82 },
+  { height: 16, minRssi: -68 },
+];
+
+/** A decorative picture of `rssi` (dBm). */
+export default function SignalBars({ rssi }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.bars}>
+      {BARS.map(({ height, minRssi }) => {
+        const backgroundColor =
+          rssi >= minRssi ? colors.onSurfaceVariant : colors.outlineVariant;
+        return (
+          <View
+            key={height}
+            style={[styles.bar, { height, backgroundColor }]}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+  bar: { width: 4, borderRadius: 1 },
+});
