@@ -1,3 +1,60 @@
-export default function BmsSettingsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import IconAction from '../../components/common/IconAction';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import SettingsPlaceholder from '../../components/settings/SettingsPlaceholder';
+import { MINUTE_MS } from '../../utils/timing';
+import useCurrentTime from '../../hooks/useCurrentTime';
+import useDeviceSettings from '../../hooks/useDeviceSettings';
+import useFormatter from '../../hooks/useFormatter';
+import SettingsEditor from './SettingsEditor';
+
+/** Other reasons pass when the link changes, so they block only Save and keep the user's edits. */
+const VIEW_ONLY_REASONS = ['readOnly', 'demo'];
+
+export default function BmsSettingsScreen({ navigation, route }) {
+  const { deviceId, mode } = route.params;
+  const { t } = useTranslation();
+  const { formatDayAndTime, tempUnit } = useFormatter();
+  const nowMs = useCurrentTime(MINUTE_MS);
+  const deviceSettings = useDeviceSettings(deviceId);
+  const { device, deviceLabel, settings, blockReason } = deviceSettings;
+  const header = { title: t('settings.title'), onBack: navigation.goBack };
+
+  if (device === null || settings === null) {
+    return (
+      <ScreenLayout {...header} subtitle={deviceLabel}>
+        {device && <SettingsPlaceholder deviceSettings={deviceSettings} />}
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <SettingsEditor
+      // Typed text has no meaning in another temperature unit or for another device.
+      key={[deviceId, settings.protocol, tempUnit].join()}
+      deviceSettings={deviceSettings}
+      isEditing={mode === 'edit' && !VIEW_ONLY_REASONS.includes(blockReason)}
+      {...header}
+      subtitle={t('settings.subtitle', {
+        name: deviceLabel,
+        time: formatDayAndTime(settings.readAt, nowMs),
+      })}
+      actions={
+        <>
+          {mode === 'view' && blockReason === null && (
+            <IconAction
+              icon="pencil-outline"
+              label={t('settings.editor.edit')}
+              onPress={() => navigation.setParams({ mode: 'edit' })}
+            />
+          )}
+          <IconAction
+            icon="history"
+            label={t('settings.backups.open')}
+            onPress={() => navigation.navigate('SettingsBackups', { deviceId })}
+          />
+        </>
+      }
+    />
+  );
 }

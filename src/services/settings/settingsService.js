@@ -132,6 +132,8 @@ export function createSettingsService({
     deleteBackup: async (deviceId, backupId) =>
       getRecords(deviceId).deleteBackup(backupId),
 
+    isWriting: deviceId => writingDeviceIds.has(deviceId),
+
     /** Requests the settings from the BMS. They arrive as a `settings` event. */
     async refreshSettings(deviceId) {
       await readSettings(requireSession(deviceId));

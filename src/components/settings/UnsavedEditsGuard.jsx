@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ConfirmationSheet from '../layout/ConfirmationSheet';
+
+/** Asks before the screen is left while `hasEdits` is true. */
+export default function UnsavedEditsGuard({ hasEdits }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(hasEdits, ({ data }) => setBlockedAction(data.action));
+
+  function leaveScreen() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    blockedAction && (
+      <ConfirmationSheet
+        isDestructive
+        title={t('settings.unsaved.title')}
+        message={t('settings.unsaved.message')}
+        confirmLabel={t('settings.unsaved.confirm')}
+        cancelLabel={t('settings.unsaved.cancel')}
+        onConfirm={leaveScreen}
+        onDismiss={() => setBlockedAction(null)}
+      />
+    )
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import useSettingTexts from '../../hooks/useSettingTexts';
+import NoticeBanner from '../common/NoticeBanner';
+import ChangeList from './ChangeList';
+import CheckboxRow from './CheckboxRow';
+
+/** The diff to confirm. `review` is the result of `useWriteReview`. */
+export default function WriteReview({ protocol, review, report, blockReason }) {
+  const { t } = useTranslation();
+  const { describeChange, describeIssue, getSettingLabel } =
+    useSettingTexts(protocol);
+
+  return (
+    <>
+      {report?.state === 'settingsChanged' && (
+        <NoticeBanner
+          tone="warning"
+          title={t('settings.review.settingsChanged.title')}
+          message={[
+            t('settings.review.settingsChanged.message'),
+            ...report.unexpectedChanges.map(
+              change =>
+                `${getSettingLabel(change.key)}: ${describeChange(change)}`,
+            ),
+          ].join('\n')}
+        />
+      )}
+      {blockReason && (
+        <NoticeBanner
+          tone="warning"
+          message={t(`settings.blockReasons.${blockReason}`)}
+        />
+      )}
+      {review.issues.map((issue, index) => (
+        <NoticeBanner
+          key={index}
+          tone="error"
+          title={getSettingLabel(issue.key)}
+          message={describeIssue(issue)}
+        />
+      ))}
+      <ChangeList protocol={protocol} changes={review.changes} />
+      {review.hasWarnings && (
+        <CheckboxRow
+          label={t('settings.review.acknowledge')}
+          isChecked={review.isAcknowledged}
+          onChange={review.setAcknowledged}
+        />
+      )}
+    </>
+  );
+}
