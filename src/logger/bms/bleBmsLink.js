@@ -1,4 +1,4 @@
-import { openBmsSession } from '../../protocol/jk/bmsSession';
+import { openBmsSession } from '../../protocol/jk/session/bmsSession';
 import { createTimer } from '../../utils/timer';
 
 const RECONNECT_DELAY_MS = 5000;
@@ -30,7 +30,6 @@ export function openBleBmsLink(
       transport: bleCentral,
       bleId: address,
       isReadOnly: true,
-      ensureAccess: async () => {},
       onEvent: handleEvent,
       onFailure() {
         onLinkLoss();
