@@ -1,0 +1,24 @@
+/* global print */
+import './installGlobals';
+import * as batteryScenarios from './batteryScenarios';
+import * as formattingScenarios from './formattingScenarios';
+import * as protocolScenarios from './protocolScenarios';
+
+// Prints one JSON object with the result of each scenario, for scripts/testHermes.js.
+
+/** JSON would turn all of these into null or omit them. */
+function preserveValue(key, value) {
+  const isNonFinite = typeof value === 'number' && !Number.isFinite(value);
+  return isNonFinite || value === undefined ? String(value) : value;
+}
+
+const scenarios = {
+  ...protocolScenarios,
+  ...batteryScenarios,
+  ...formattingScenarios,
+};
+const results = Object.fromEntries(
+  Object.entries(scenarios).map(([name, runScenario]) => [name, runScenario()]),
+);
+const printLine = typeof print === 'function' ? print : console.log;
+printLine(JSON.stringify(results, preserveValue));
