@@ -1,0 +1,10 @@
+/** Returns `enqueueTask(task)`, which runs `task` after all earlier tasks have settled and returns its promise. */
+export function createTaskQueue() {
+  let lastTask = Promise.resolve();
+
+  return function enqueueTask(task) {
+    const result = lastTask.then(task);
+    lastTask = Promise.allSettled([result]);
+    return result;
+  };
+}
