@@ -1,0 +1,96 @@
+import { range as createRange } from 'd3-array';
+import { createDeviceService } from '../../src/services/devices/deviceService';
+import { createHistoryService } from '../../src/services/history/historyService';
+import { createPreferenceService } from '../../src/services/preferenceService';
+import { SECOND_MS } from '../../src/utils/timing';
+import { createSimulatedClock } from './simulatedClock';
+import { openTestDatabase } from './testDatabase';
+
+const DEFAULT_POINT_FIELDS = {
+  isFirstAfterLinkLoss: false,
+  isTimeEstimated: false,
+  packV: 50,
+  currentA: 0,
+  socPct: 60,
+  tempsC: [21.5, 22],
+  cellV: [3.3, 3.31, 3.32, 3.33],
+};
+
+/**
+ * Returns HistoryPoints from `fromTs` up to and including `fromTs + durationMs`.
+ * Each of `fields` is a value or a function of `ts`.
+ */
+export function createPoints({
+  fromTs,
+  durationMs = 0,
+  intervalS = 10,
+  ...fields
+}) {
+  const entries = Object.entries({ ...DEFAULT_POINT_FIELDS, ...fields });
+  return createRange(
+    fromTs,
+    fromTs + durationMs + 1,
+    intervalS * SECOND_MS,
+  ).map(ts => ({
+    ts,
+    intervalS,
+    ...Object.fromEntries(
+      entries.map(([name, value]) => [
+        name,
+        typeof value === 'function' ? value(ts) : value,
+      ]),
+    ),
+  }));
+}
+
+/** Creates the history service and what it depends on over `database`, with one saved BMS. */
+export async function createHistoryFixture(
+  database,
+  clock = createSimulatedClock(),
+) {
+  const preferenceService = createPreferenceService({
+    preferenceStorage: { getItem: async () => null, setItem: async () => {} },
+  });
+  const deviceService = createDeviceService({
+    clock,
+    database,
+    preferenceService,
+  });
+  const historyService = createHistoryService({
+    clock,
+    database,
+    deviceService,
+  });
+  const { id: deviceId } = await deviceService.saveDevice({
+    name: 'House',
+    bleId: 'house',
+    kind: 'bms',
+    protocol: 'JK02_32S',
+  });
+
+  return {
+    clock,
+    database,
+    preferenceService,
+    deviceService,
+    historyService,
+    deviceId,
+
+    importPoints: (points, source = 'phone') =>
+      historyService.importPoints(deviceId, source, points),
+
+    /** Loads the saved BMS's History: by default the pack voltage of all sources at any time. */
+    loadHistory: (query = {}) =>
+      historyService.loadHistory({
+        deviceId,
+        source: 'all',
+        metric: 'packV',
+        fromTs: 0,
+        toTs: Date.UTC(2100, 0),
+        ...query,
+      }),
+  };
+}
+
+export const openHistory = async variant =>
+  createHistoryFixture(await openTestDatabase(variant));
