@@ -3,6 +3,8 @@ import { encodeSettingWrite } from '../../src/protocol/jk/commands';
 import { PROTOCOLS } from '../../src/protocol/jk/protocols';
 import { getSettingDefinitions } from '../../src/protocol/jk/settingsTable';
 import { createStreamDecoder } from '../../src/protocol/jk/streamDecoder';
+import { appendCrc32 } from '../../src/protocol/logger/crc32';
+import { decodeRecord, encodeRecord } from '../../src/protocol/logger/record';
 import { DEFAULT_SETTINGS } from '../../src/simulator/defaultSettings';
 import {
   encodeAcknowledgement,
@@ -10,7 +12,7 @@ import {
   encodeDeviceInfoFrame,
   encodeSettingsFrame,
 } from '../../src/simulator/frameEncoder';
-import { READINGS } from './readings';
+import { READINGS, START_TIME_MS } from './readings';
 
 const CHUNK_SIZES = [1, 20, 128];
 const FIRMWARE_VERSIONS = {
@@ -59,3 +61,16 @@ export const encodeSettingWrites = () =>
         ),
       ),
   );
+
+export const transcodeLoggerRecords = () =>
+  READINGS.map((reading, index) => {
+    const bytes = encodeRecord({
+      ...reading,
+      sequence: 0xffffffff - index,
+      bootId: 1,
+      targetId: 1,
+      ts: START_TIME_MS,
+      intervalS: 5,
+    });
+    return { bytes: appendCrc32(bytes), record: decodeRecord(bytes) };
+  });

@@ -1,12 +1,12 @@
 import fs from 'fs';
 import { fileURLToPath } from 'url';
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { fileSystem, getFilePath } from '../../src/platform/fileSystem';
 import { shareSheet } from '../../src/platform/shareSheet';
-import { CachesDirectoryPath } from './fakes/reactNativeFs';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  require('./fakes/reactNativeFs'),
+  require('./fakes/reactNativeFs').createFakeFs(),
 );
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
