@@ -1,0 +1,321 @@
+import { BLE_IDS } from '../../../dev/devices/presets';
+import { DEMO_DEVICE_ID } from '../../../src/config/devices';
+import { STARTUP_DURATION_MS } from '../../support/connectionFixture';
+import {
+  createSettingsFixture,
+  listStatuses,
+  WRITE_DURATION_MS,
+} from '../../support/settingsFixture';
+
+const NEW_BALANCE_START = { balanceStartV: 3.4 };
+
+describe('a successful write', () => {
+  test.each([
+    ['JK02_32S', 'balanceStartV', 3.4],
+    ['JK02_32S', 'heatingEnabled', 1],
+    ['JK02_32S', 'dischargeUndertemperatureProtectionC', -20],
+    ['JK02_24S', 'balanceStartV', 3.8],
+    ['JK04', 'balanceTriggerDeltaV', 0.007],
+  ])('on %s stores %s = %d', async (protocol, key, value) => {
+    const { bms, writeValues } = await createSettingsFixture({ protocol });
+
+    const report = await writeValues({ [key]: value });
+
+    expect(report.state).toBe('applied');
+    expect(bms.getSettings()[key]).toBeCloseTo(value, 5);
+  });
+
+  test('updates the stored settings', async () => {
+    const { deviceId, settingsService, writeValues } =
+      await createSettingsFixture();
+
+    await writeValues(NEW_BALANCE_START);
+
+    const { values } = await settingsService.getStoredSettings(deviceId);
+    expect(values.balanceStartV).toBe(3.4);
+  });
+
+  test('triggers one haptic', async () => {
+    const { haptics, writeValues } = await createSettingsFixture();
+
+    await writeValues({ balanceStartV: 3.4, maxChargeCurrentA: 45 });
+
+    expect(haptics.notifySuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test('skips unchanged values', async () => {
+    const { getSentValues, writeValues } = await createSettingsFixture();
+
+    await writeValues({ designCapacityAh: 280, balanceStartV: 3.4 });
+
+    expect(getSentValues()).toEqual([['balanceStartV', 3.4]]);
+  });
+
+  test('lowers a recovery voltage before the protection that passes it', async () => {
+    const { getSentValues, writeValues } = await createSettingsFixture({
+      protocol: 'JK02_24S',
+    });
+
+    await writeValues({
+      cellOvervoltageProtectionV: 4.05,
+      cellOvervoltageRecoveryV: 4,
+    });
+
+    expect(getSentValues()).toEqual([
+      ['cellOvervoltageRecoveryV', 4],
+      ['cellOvervoltageProtectionV', 4.05],
+    ]);
+  });
+
+  test('is preceded by a backup of the old values', async () => {
+    const { deviceId, settingsService, writeValues } =
+      await createSettingsFixture();
+
+    await writeValues(NEW_BALANCE_START);
+
+    expect(await settingsService.listBackups(deviceId)).toMatchObject([
+      { name: null, values: { balanceStartV: 3.3 } },
+    ]);
+  });
+
+  test('is in the change log', async () => {
+    const { deviceId, settingsService, writeValues } =
+      await createSettingsFixture();
+
+    await writeValues(NEW_BALANCE_START, { origin: 'restore' });
+
+    expect(await settingsService.listChanges(deviceId)).toMatchObject([
+      {
+        key: 'balanceStartV',
+        oldValue: 3.3,
+        newValue: 3.4,
+        origin: 'restore',
+        status: 'applied',
+      },
+    ]);
+  });
+});
+
+describe('the service sends nothing', () => {
+  async function expectRefusal(
+    fixture,
+    failureCode,
+    targetValues = NEW_BALANCE_START,
+    requestFields = {},
+  ) {
+    const report = await fixture.writeValues(targetValues, requestFields);
+    expect(report).toMatchObject({ state: 'failed', failureCode });
+    expect(fixture.getSentValues()).toEqual([]);
+  }
+
+  test('in read-only mode', async () => {
+    await expectRefusal(
+      await createSettingsFixture({ deviceFields: { readOnly: true } }),
+      'readOnly',
+    );
+  });
+
+  test('when the saved protocol contradicts the frames', async () => {
+    const fixture = await createSettingsFixture();
+    await fixture.deviceService.updateDevice(fixture.deviceId, {
+      protocol: 'JK02_24S',
+    });
+
+    await expectRefusal(fixture, 'protocolMismatch');
+  });
+
+  test('when disconnected', async () => {
+    const fixture = await createSettingsFixture();
+    await fixture.connectionService.disconnect(fixture.deviceId);
+
+    await expectRefusal(fixture, 'disconnected');
+  });
+
+  test('until the frames have confirmed the protocol', async () => {
+    const fixture = await createSettingsFixture();
+    await fixture.connectionService.disconnect(fixture.deviceId);
+    fixture.faults.overrideReading({ cellV: [] });
+    fixture.connectionService.connect(fixture.deviceId);
+    await fixture.clock.advanceTime(STARTUP_DURATION_MS);
+
+    await expectRefusal(fixture, 'protocolUnconfirmed');
+  });
+
+  test('over a relayed link', async () => {
+    const fixture = await createSettingsFixture();
+    fixture.connectionService.setRelayTransport(
+      fixture.deviceId,
+      fixture.bleTransport,
+    );
+    await fixture.clock.advanceTime(STARTUP_DURATION_MS);
+
+    await expectRefusal(fixture, 'relayed');
+  });
+
+  test('to the demo battery', async () => {
+    const { clock, deviceService, settingsService } =
+      await createSettingsFixture();
+    await deviceService.setDemoMode(true);
+    await deviceService.updateDevice(DEMO_DEVICE_ID, { readOnly: false });
+    await clock.advanceTime(STARTUP_DURATION_MS);
+
+    const report = await settingsService.writeSettings(DEMO_DEVICE_ID, {
+      baseValues: {},
+      targetValues: NEW_BALANCE_START,
+      origin: 'edit',
+    });
+
+    expect(report).toMatchObject({ failureCode: 'demo', changes: [] });
+  });
+
+  test.each([
+    ['a value above its maximum', { maxChargeCurrentA: 601 }],
+    ['a value that is not a number', { maxChargeCurrentA: NaN }],
+    ['a broken protection order', { cellOvervoltageRecoveryV: 4.3 }],
+    [
+      'a setting that is read-only in the protocol',
+      { shortCircuitDelayUs: 100 },
+    ],
+    ['a setting of another protocol', { socFullV: 4.1 }],
+    ['an unknown key', { factoryReset: 1 }],
+  ])('for %s', async (description, targetValues) => {
+    const fixture = await createSettingsFixture({ protocol: 'JK02_24S' });
+
+    await expectRefusal(fixture, 'invalidValue', {
+      balanceStartV: 3.8,
+      ...targetValues,
+    });
+  });
+
+  test.each([
+    ['liIon', 'chemistryDiffers'],
+    [null, 'chemistryUnknown'],
+  ])(
+    'for a copy from a pack with chemistry %s',
+    async (chemistry, failureCode) => {
+      const fixture = await createSettingsFixture();
+      const sourceDeviceId = await fixture.saveBms('JK02_24S', { chemistry });
+      fixture.deviceService.selectDevice(fixture.deviceId);
+      await fixture.clock.advanceTime(STARTUP_DURATION_MS);
+
+      await expectRefusal(fixture, failureCode, NEW_BALANCE_START, {
+        origin: 'copy',
+        sourceDeviceId,
+      });
+    },
+  );
+
+  test('when the backup cannot be stored', async () => {
+    const fixture = await createSettingsFixture();
+    await fixture.database.executeSql('DROP TABLE settings_backup');
+
+    await expectRefusal(fixture, 'internalError');
+  });
+
+  test('when no two reads are identical', async () => {
+    const fixture = await createSettingsFixture();
+    let prechargeTimeS = 0;
+    fixture.connectionService.on('settings', () =>
+      fixture.bms.setSettings({ prechargeTimeS: ++prechargeTimeS }),
+    );
+
+    await expectRefusal(fixture, 'unstableRead');
+  });
+
+  test('when read-only mode is switched on while the command waits', async () => {
+    const fixture = await createSettingsFixture();
+    fixture.runOnReport(
+      report => report.changes[0]?.status === 'writing',
+      () =>
+        fixture.deviceService.updateDevice(fixture.deviceId, {
+          readOnly: true,
+        }),
+    );
+
+    await expectRefusal(fixture, 'readOnly');
+  });
+
+  test('when the BMS has changed since the diff was shown', async () => {
+    const { bms, getSentValues, writeValues } = await createSettingsFixture();
+    bms.setSettings({ maxChargeCurrentA: 20 });
+
+    const report = await writeValues(NEW_BALANCE_START);
+
+    expect(report).toMatchObject({
+      state: 'settingsChanged',
+      unexpectedChanges: [
+        { key: 'maxChargeCurrentA', oldValue: 140, newValue: 20 },
+      ],
+    });
+    expect(getSentValues()).toEqual([]);
+  });
+});
+
+test('a second request during a write is rejected', async () => {
+  const { clock, deviceId, getSentValues, settingsService } =
+    await createSettingsFixture();
+  const request = {
+    baseValues: {},
+    targetValues: NEW_BALANCE_START,
+    origin: 'edit',
+  };
+
+  settingsService.writeSettings(deviceId, request);
+  await expect(
+    settingsService.writeSettings(deviceId, request),
+  ).rejects.toMatchObject({ code: 'writeInProgress' });
+  await clock.advanceTime(WRITE_DURATION_MS);
+
+  expect(getSentValues()).toEqual([['balanceStartV', 3.4]]);
+});
+
+describe('a damaged frame with a valid checksum', () => {
+  /** Makes only the next settings frame report a wrong charge current limit. */
+  function damageNextFrame({ bms, connectionService }) {
+    bms.setSettings({ maxChargeCurrentA: 599 });
+    const unsubscribe = connectionService.on('settings', () => {
+      unsubscribe();
+      bms.setSettings({ maxChargeCurrentA: 140 });
+    });
+  }
+
+  test('does not enter the backup', async () => {
+    const fixture = await createSettingsFixture();
+    damageNextFrame(fixture);
+
+    await fixture.writeValues(NEW_BALANCE_START);
+
+    const [backup] = await fixture.settingsService.listBackups(
+      fixture.deviceId,
+    );
+    expect(backup.values.maxChargeCurrentA).toBe(140);
+  });
+
+  test('is not reported as a side effect', async () => {
+    const fixture = await createSettingsFixture();
+    fixture.runOnReport(
+      report => report.changes[0]?.status === 'writing',
+      () => damageNextFrame(fixture),
+    );
+
+    const report = await fixture.writeValues(NEW_BALANCE_START);
+
+    expect(report.state).toBe('applied');
+    expect(listStatuses(report)).toEqual([['balanceStartV', 'applied']]);
+  });
+});
+
+test('a named backup works in read-only mode and only reads', async () => {
+  const { clock, deviceId, getSettingWrites, settingsService } =
+    await createSettingsFixture({
+      deviceFields: { readOnly: true },
+    });
+
+  settingsService.createBackup(deviceId, 'Winter');
+  await clock.advanceTime(WRITE_DURATION_MS);
+
+  expect(await settingsService.listBackups(deviceId)).toMatchObject([
+    { name: 'Winter', values: { designCapacityAh: 280 } },
+  ]);
+  expect(getSettingWrites(BLE_IDS.JK02_32S)).toEqual([]);
+});
