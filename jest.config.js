@@ -38,6 +38,10 @@ module.exports = {
       testEnvironment: '<rootDir>/test/support/environment.js',
       resolver: '<rootDir>/test/support/resolver.js',
       testMatch: ['<rootDir>/test/**/*.test.jsx'],
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['nextTick', 'queueMicrotask', 'performance'],
+      },
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '@shopify/react-native-skia/jestSetup',

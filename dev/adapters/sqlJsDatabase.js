@@ -1,4 +1,4 @@
-const MODIFYING_STATEMENT = /^\s*(INSERT|UPDATE|DELETE)/i;
+export const MODIFYING_STATEMENT = /^\s*(INSERT|UPDATE|DELETE)/i;
 
 /** How react-native-sqlite-storage binds parameters on each platform. */
 const PARAMETER_BINDERS = {

@@ -57,11 +57,15 @@ export function createServices(platformAdapters) {
   return {
     ...services,
 
-    /** Loads what the first screen needs, then starts background work without waiting for it. */
-    async start() {
+    /** Loads what the first screen needs. */
+    async load() {
       await services.preferenceService.loadPreferences();
       await migrateDatabase(database);
       await services.deviceService.loadDevices();
+    },
+
+    /** Starts background work without waiting for it. */
+    start() {
       Object.values(services).forEach(service => service.start?.());
     },
 

@@ -1,4 +1,5 @@
 import initializeSqlJs from 'sql.js';
+import { setFlagsFromString } from 'v8';
 import { createSqlJsDatabase } from '../../dev/adapters/sqlJsDatabase';
 import { migrateDatabase } from '../../src/database/migrations';
 
@@ -11,7 +12,11 @@ export const DATABASE_VARIANTS = [
 
 const ENGINE_LOADERS = {
   current: () => initializeSqlJs(),
-  legacy: async () => require('sql.js-legacy'), // SQLite 3.11
+  // SQLite 3.11. Its asm.js cannot link inside Jest's sandbox, so it runs as plain JavaScript.
+  async legacy() {
+    setFlagsFromString('--no-validate-asm');
+    return require('sql.js-legacy');
+  },
 };
 
 /** Opens an in-memory Database without tables. */

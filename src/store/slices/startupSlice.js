@@ -2,7 +2,10 @@ import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
 
 export const startServices = createAsyncThunk(
   'startup/start',
-  (_, { extra: services }) => services.start(),
+  async (_, { extra: services }) => {
+    await services.load();
+    services.start();
+  },
 );
 
 export const stopServices = () => (dispatch, getState, services) =>

@@ -1,0 +1,72 @@
+import { createRoot } from 'react-dom/client';
+import { Dimensions } from 'react-native';
+import { systemClock } from '../src/platform/systemClock';
+import { createBrowserAdapters } from './adapters/browserAdapters';
+import { createReplayPeripheral } from './devices/replayPeripheral';
+import { createSimulatedEnvironment } from './devices/simulatedEnvironment';
+import { seedStorage } from './seedStorage';
+
+const fetchJson = async url => (await fetch(url)).json();
+
+async function loadFonts() {
+  const fontFamilies = await fetchJson('/fonts.json');
+  await Promise.all(
+    fontFamilies.map(async family =>
+      document.fonts.add(
+        await new FontFace(family, `url(/fonts/${family}.ttf)`).load(),
+      ),
+    ),
+  );
+}
+
+async function addReplayDevices(environment) {
+  for (const { name, capture } of await fetchJson('/captures.json')) {
+    environment.addPeripheral(
+      createReplayPeripheral({
+        clock: systemClock,
+        bleId: name,
+        name,
+        capture,
+      }),
+    );
+  }
+}
+
+async function loadSkia() {
+  window.CanvasKit = await window.CanvasKitInit({
+    locateFile: () => '/canvaskit.wasm',
+  });
+}
+
+async function createPreview() {
+  const environment = createSimulatedEnvironment({ clock: systemClock });
+  const [platformAdapters] = await Promise.all([
+    createBrowserAdapters(environment),
+    loadFonts(),
+    loadSkia(),
+    addReplayDevices(environment),
+  ]);
+  return {
+    environment,
+    platformAdapters,
+    seedStorage: seed => seedStorage(platformAdapters, seed),
+    setFontScale(fontScale) {
+      Dimensions.get('window').fontScale = fontScale;
+    },
+    mountApp() {
+      // Skia reads window.CanvasKit when it is imported, so App is imported last.
+      const App = require('../App').default;
+      createRoot(document.getElementById('root')).render(
+        <App platformAdapters={platformAdapters} />,
+      );
+    },
+  };
+}
+
+// The fault controls and the browser tests use `window.preview`. With `?paused`, they mount the app themselves.
+createPreview().then(preview => {
+  window.preview = preview;
+  if (window.location.search !== '?paused') {
+    preview.mountApp();
+  }
+});

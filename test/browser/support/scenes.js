@@ -1,0 +1,89 @@
+import { readdirSync } from 'fs';
+import path from 'path';
+import { createI18n } from '../../../src/locales/createI18n';
+import { openPreview } from './previewPage';
+
+const SCENE_DIRECTORY = path.join(__dirname, '../scenes');
+const SETTLE_DURATION_MS = 600;
+
+/**
+ * A walk through screens and states in any language, for the screenshots and the layout test.
+ * Each file in scenes/ exports an array `SCENES`.
+ *
+ * @typedef {object} Scene
+ * @property {string} name
+ * @property {object} [seed] See `openPreview`.
+ * @property {Function} [prepare] See `openPreview`.
+ * @property {(driver: ReturnType<typeof createDriver>) => Promise<void>} run Calls `capture` in each state.
+ */
+
+/** @returns {Scene[]} */
+export const loadScenes = () =>
+  readdirSync(SCENE_DIRECTORY).flatMap(
+    fileName => require(path.join(SCENE_DIRECTORY, fileName)).SCENES,
+  );
+
+function createDriver(page, t, onCapture) {
+  const findVisible = locator => locator.filter({ visible: true });
+  return {
+    page,
+    t,
+    /** Taps the topmost control whose accessible name contains `name`. */
+    tap: (name, role = 'button') =>
+      findVisible(page.getByRole(role, { name })).last().tap(),
+    openTab: routeName =>
+      page.getByRole('tab', { name: t(`common.tabs.${routeName}`) }).tap(),
+    waitForText: text => findVisible(page.getByText(text)).first().waitFor(),
+    /** Waits until the connection chip shows `state`. */
+    waitForState: state =>
+      findVisible(
+        page.getByText(t(`connection.states.${state}`), { exact: true }),
+      )
+        .first()
+        .waitFor(),
+    /** Calls a function of the simulated environment's `faults`. */
+    injectFault: (name, ...parameters) =>
+      page.evaluate(
+        ([key, values]) => window.preview.environment.faults[key](...values),
+        [name, parameters],
+      ),
+    async scrollDown(distance = 10000) {
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width / 2, height * 0.6);
+      await page.mouse.wheel(0, distance);
+    },
+    async capture(stateName) {
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await onCapture(stateName, page);
+    },
+  };
+}
+
+/** Runs `scene` and calls `onCapture(stateName, page)` in each of its states. Other options go to `openPreview`. */
+export async function runScene(
+  browser,
+  scene,
+  { language = 'en', theme = 'light', onCapture, ...previewOptions },
+) {
+  const page = await openPreview(browser, {
+    ...previewOptions,
+    prepare: scene.prepare,
+    seed: {
+      ...scene.seed,
+      preferences: { language, theme, ...scene.seed?.preferences },
+    },
+  });
+  const pageErrors = [];
+  page.on('pageerror', error => pageErrors.push(error));
+  try {
+    await scene.run(createDriver(page, createI18n(language).t, onCapture));
+  } catch (error) {
+    await onCapture(`${scene.name}-failure`, page);
+    throw pageErrors[0] ?? error;
+  } finally {
+    await page.context().close();
+  }
+  if (pageErrors.length > 0) {
+    throw pageErrors[0];
+  }
+}
