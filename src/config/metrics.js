@@ -20,7 +20,7 @@ const selectCellStatistic = name => reading =>
  * @property {string} icon
  * @property {(reading: import('../types/battery').Reading) => number|null} selectValue
  * @property {(value: number) => 'normal'|'warning'|'critical'} [getSeverity]
- * @property {string} [historyMetric] The History chart that shows this metric over time.
+ * @property {string} [historyMetric] The History chart that shows this metric. Its tile has a sparkline.
  */
 
 /**
@@ -51,14 +51,14 @@ export const METRICS = {
     quantity: 'temperature',
     icon: 'thermometer',
     selectValue: selectTemperature,
-    historyMetric: 'temperatures',
+    historyMetric: 'tempsC',
   },
   cellDeltaMv: {
     quantity: 'cellDelta',
     icon: 'triangle-outline',
     selectValue: selectCellStatistic('deltaMv'),
     getSeverity: getDeltaSeverity,
-    historyMetric: 'cells',
+    historyMetric: 'cellDiffV',
   },
   cycles: {
     quantity: 'count',
@@ -91,19 +91,19 @@ export const METRICS = {
     quantity: 'cellVoltage',
     icon: 'arrow-collapse-up',
     selectValue: selectCellStatistic('maxV'),
-    historyMetric: 'cells',
+    historyMetric: 'cellV',
   },
   minCellV: {
     quantity: 'cellVoltage',
     icon: 'arrow-collapse-down',
     selectValue: selectCellStatistic('minV'),
-    historyMetric: 'cells',
+    historyMetric: 'cellV',
   },
   averageCellV: {
     quantity: 'cellVoltage',
     icon: 'approximately-equal',
     selectValue: selectCellStatistic('averageV'),
-    historyMetric: 'cells',
+    historyMetric: 'cellV',
   },
   mosTempC: {
     quantity: 'temperature',

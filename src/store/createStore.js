@@ -12,6 +12,7 @@ import * as scanSlice from './slices/scanSlice';
 import * as settingsSlice from './slices/settingsSlice';
 import * as startupSlice from './slices/startupSlice';
 import * as toastSlice from './slices/toastSlice';
+import * as trendsSlice from './slices/trendsSlice';
 
 /** A slice module exports its reducer as the default and, if it mirrors a service, `subscribeToServices`. */
 const SLICE_MODULES = {
@@ -28,6 +29,7 @@ const SLICE_MODULES = {
   settings: settingsSlice,
   startup: startupSlice,
   toast: toastSlice,
+  trends: trendsSlice,
 };
 
 /** Creates the store. Thunks receive `services` as their extra argument. */

@@ -11,6 +11,7 @@ export default function ValueText({
   color = 'onSurface',
   unitColor = 'onSurfaceVariant',
   style,
+  ...textProps
 }) {
   const { fontFamilies, textStyles } = useTheme();
   const unitStyle = {
@@ -18,13 +19,19 @@ export default function ValueText({
     fontSize: Math.max(MIN_UNIT_FONT_SIZE, textStyles[variant].fontSize * 0.48),
   };
   return (
-    <ThemedText variant={variant} color={color} style={[styles.number, style]}>
+    <ThemedText
+      variant={variant}
+      color={color}
+      style={[styles.number, style]}
+      {...textProps}
+    >
       {number}
       {unit !== '' && (
         <ThemedText
           variant={variant}
           color={unitColor}
           style={[unitStyle, styles.unit]}
+          {...textProps}
         >
           {`\u00A0${unit}`}
         </ThemedText>

@@ -16,3 +16,10 @@ export const SEVERITY_COLORS = {
   warning: 'warning',
   critical: 'error',
 };
+
+/** Returns the theme colours of a card of live values, which turn grey when they are stale. */
+export const getLiveColors = isStale => ({
+  fillColor: isStale ? 'staleSurface' : 'surface',
+  getValueColor: (liveColor = 'onSurface') =>
+    isStale ? 'onStaleSurface' : liveColor,
+});

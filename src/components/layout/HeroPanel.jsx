@@ -26,6 +26,6 @@ const createStyles = ({ colors, radii }) =>
       borderRadius: radii.pill,
       backgroundColor: colors.heroDecoration,
     },
-    upperCircle: { top: -70, right: -90, width: 200, height: 200 },
+    upperCircle: { top: 0, right: -110, width: 200, height: 200 },
     lowerCircle: { bottom: 10, left: -65, width: 150, height: 150 },
   });

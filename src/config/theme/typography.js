@@ -5,6 +5,7 @@ const SIZE_FACTORS = { sans: 1, monospace: 0.92 };
 
 /** `maxScale` limits the system font scale for text that is already large or sits in a fixed frame. */
 export const TEXT_VARIANTS = {
+  poster: { size: 112, lineHeight: 124, weight: 'Bold', maxScale: 1 },
   gauge: { size: 58, lineHeight: 66, weight: 'Bold', maxScale: 1 },
   display: { size: 36, lineHeight: 42, weight: 'Bold', maxScale: 1.2 },
   headline: { size: 26, lineHeight: 32, weight: 'Bold', maxScale: 1.2 },

@@ -1,3 +1,62 @@
-export default function MoreScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { getWriteBlockReason } from '../../battery/writeAccess';
+import ListRow from '../../components/common/ListRow';
+import RowGroup from '../../components/common/RowGroup';
+import TitledSection from '../../components/common/TitledSection';
+import ConnectionButton from '../../components/connection/ConnectionButton';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import useActiveDevice from '../../hooks/useActiveDevice';
+import useLiveValue from '../../hooks/useLiveValue';
+
+/** The icon of each route, by section. */
+const MENU_SECTIONS = {
+  battery: {
+    Health: 'heart-pulse',
+    Events: 'timeline-alert-outline',
+    BmsSettings: 'tune-variant',
+    DashboardEditor: 'view-dashboard-edit-outline',
+    Diagnostics: 'signal',
+  },
+  equipment: { Devices: 'bluetooth', Banks: 'car-battery', Logger: 'chip' },
+  app: { AppSettings: 'cog-outline' },
+};
+
+export default function MoreScreen({ navigation }) {
+  const { t } = useTranslation();
+  const device = useActiveDevice();
+  const canWrite = useLiveValue(
+    device.id,
+    ({ status }) => getWriteBlockReason({ device, status }) === null,
+  );
+  const paramsByRoute = {
+    Health: { deviceId: device.id },
+    Events: { deviceId: device.id },
+    Diagnostics: { deviceId: device.id },
+    BmsSettings: { deviceId: device.id, mode: canWrite ? 'edit' : 'view' },
+  };
+  return (
+    <ScreenLayout title={t('common.tabs.More')} subtitle={device.name}>
+      {Object.entries(MENU_SECTIONS).map(([sectionName, iconsByRoute]) => (
+        <TitledSection
+          key={sectionName}
+          title={t(`more.sections.${sectionName}`)}
+        >
+          <RowGroup>
+            {Object.entries(iconsByRoute).map(([routeName, icon]) => (
+              <ListRow
+                key={routeName}
+                icon={icon}
+                label={t(`more.items.${routeName}.label`)}
+                description={t(`more.items.${routeName}.description`)}
+                onPress={() =>
+                  navigation.navigate(routeName, paramsByRoute[routeName])
+                }
+              />
+            ))}
+          </RowGroup>
+        </TitledSection>
+      ))}
+      <ConnectionButton deviceId={device.id} variant="tonal" />
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import useMetricValue from '../../hooks/useMetricValue';
+import HeroCard from './HeroCard';
+import HeroFact from './HeroFact';
+
+/** What a balancer has in place of a charge: the cell difference and the balancing current. */
+export default function BalancerSummary({ deviceId }) {
+  const { t } = useTranslation();
+  const cellDelta = useMetricValue(deviceId, 'cellDeltaMv');
+  const balanceCurrent = useMetricValue(deviceId, 'balanceA');
+  return (
+    <HeroCard>
+      {cellDelta && (
+        <HeroFact label={t('metrics.cellDeltaMv')} text={cellDelta.text} />
+      )}
+      {balanceCurrent && (
+        <HeroFact
+          isAtEnd
+          label={t('metrics.balanceA')}
+          text={balanceCurrent.text}
+        />
+      )}
+    </HeroCard>
+  );
+}

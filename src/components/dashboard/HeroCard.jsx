@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../config/theme/dimensions';
+import TintedCard from '../common/TintedCard';
+
+/** The translucent card at the foot of the hero. */
+export default function HeroCard({ children }) {
+  return (
+    <TintedCard color="heroCard" style={styles.card}>
+      {children}
+    </TintedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    minHeight: 66,
+    paddingVertical: SPACING.sm,
+  },
+});

@@ -1,0 +1,3 @@
+export default function NumericIndicator({ renderReadout }) {
+  return renderReadout({ variant: 'poster' });
+}
