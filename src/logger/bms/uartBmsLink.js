@@ -2,7 +2,7 @@ import { UART_POLL_REQUEST, createUartDecoder } from '../../protocol/jk/uart';
 import { createTimer } from '../../utils/timer';
 
 const POLL_PERIOD_MS = 2500;
-const RESPONSE_TIMEOUT_MS = 500;
+export const UART_RESPONSE_TIMEOUT_MS = 500;
 const MAX_MISSED_POLL_COUNT = 4;
 
 /** Polls the BMS over its GPS/P5 port until `close`. */
@@ -27,7 +27,7 @@ export function openUartBmsLink(
   function startPoll() {
     decoder.reset();
     pollTimer.start(POLL_PERIOD_MS, startPoll);
-    responseTimer.start(RESPONSE_TIMEOUT_MS, handleTimeout);
+    responseTimer.start(UART_RESPONSE_TIMEOUT_MS, handleTimeout);
     port.write(UART_POLL_REQUEST);
   }
 
