@@ -8,6 +8,7 @@ import {
   createLoggerHarness,
   getSequences,
   listSequences,
+  waitForResult,
 } from '../support/loggerHarness';
 
 async function prepareBatch(harness, phoneOptions) {
@@ -172,7 +173,7 @@ test('cancelBatch ends the running batch', async () => {
   const batchError = phone.client.readBatch(request).catch(error => error);
   await phone.cancelBatch();
 
-  expect(await harness.waitForResult(batchError)).toMatchObject({
+  expect(await waitForResult(harness.clock, batchError)).toMatchObject({
     code: 'cancelled',
   });
 });

@@ -35,6 +35,27 @@ export const listSequences = (first, last) =>
 
 export const getSequences = records => records.map(({ sequence }) => sequence);
 
+/** Advances `clock` until `promise` settles. */
+export async function waitForResult(clock, promise) {
+  let isSettled = false;
+  Promise.allSettled([promise]).then(() => (isSettled = true));
+  await flushPromises();
+  while (!isSettled) {
+    await clock.advanceTime(STEP_MS);
+  }
+  return promise;
+}
+
+/** Wraps a logger client so that each request advances `clock` until it is answered. */
+export function createAwaitedClient(clock, client) {
+  return Object.fromEntries(
+    Object.entries(client).map(([name, sendRequest]) => [
+      name,
+      (...parameters) => waitForResult(clock, sendRequest(...parameters)),
+    ]),
+  );
+}
+
 /**
  * Creates a simulated logger with two BMSs in range, `bms-1` and `bms-2`.
  * By default it is in UART mode with no cable, so it adds no record of its own.
@@ -58,17 +79,6 @@ export function createLoggerHarness(loggerOptions) {
     config: UART_CONFIG,
     ...loggerOptions,
   });
-
-  /** Advances the clock until `promise` settles. */
-  async function waitForResult(promise) {
-    let isSettled = false;
-    Promise.allSettled([promise]).then(() => (isSettled = true));
-    await flushPromises();
-    while (!isSettled) {
-      await clock.advanceTime(STEP_MS);
-    }
-    return promise;
-  }
 
   /**
    * Returns a client whose requests advance the clock. `alterPacket` sees each packet from the
@@ -101,12 +111,12 @@ export function createLoggerHarness(loggerOptions) {
       },
       dropLink: () => link.close(),
     });
-    const phone = { client, link, getAirByteCount: () => airByteCount };
-    for (const [name, sendRequest] of Object.entries(client)) {
-      phone[name] = (...parameters) =>
-        waitForResult(sendRequest(...parameters));
-    }
-    return phone;
+    return {
+      ...createAwaitedClient(clock, client),
+      client,
+      link,
+      getAirByteCount: () => airByteCount,
+    };
   }
 
   /** Sets the time and reads every batch after `cursor`, as the app does. */
@@ -143,6 +153,5 @@ export function createLoggerHarness(loggerOptions) {
     connectPhone,
     readLog,
     syncLog,
-    waitForResult,
   };
 }
