@@ -57,6 +57,7 @@ const MISSING_HERMES_PROPERTIES = [
   { property: 'groupBy' },
   { property: 'fromAsync' },
   { property: 'fromBase64' },
+  { property: 'formatToParts' },
   { object: 'Intl', property: 'ListFormat' },
   { object: 'Intl', property: 'RelativeTimeFormat' },
 ];

@@ -23,6 +23,7 @@ export const createMetroConfig = port =>
       assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
     },
     server: { port },
+    watchFolders: [phoneConfig.projectRoot],
     reporter: {
       update: ({ type, error }) =>
         type === 'bundling_error' && console.error(error.message),

@@ -10,6 +10,8 @@ import BankEditorScreen from '../screens/Banks/BankEditorScreen';
 import BanksScreen from '../screens/Banks/BanksScreen';
 import BmsSettingsScreen from '../screens/BmsSettings/BmsSettingsScreen';
 import SettingsBackupsScreen from '../screens/BmsSettings/SettingsBackupsScreen';
+import SettingsCopyScreen from '../screens/BmsSettings/SettingsCopyScreen';
+import SettingsRestoreScreen from '../screens/BmsSettings/SettingsRestoreScreen';
 import DashboardEditorScreen from '../screens/DashboardEditor/DashboardEditorScreen';
 import DevicesScreen from '../screens/Devices/DevicesScreen';
 import DiagnosticsScreen from '../screens/Diagnostics/DiagnosticsScreen';
@@ -35,6 +37,8 @@ const STACK_SCREENS = {
   KeptHistory: KeptHistoryScreen,
   Logger: LoggerScreen,
   SettingsBackups: SettingsBackupsScreen,
+  SettingsCopy: SettingsCopyScreen,
+  SettingsRestore: SettingsRestoreScreen,
 };
 
 /** Starts at the tabs, or at the Devices screen (route `Welcome`) while there is no battery to show. */
