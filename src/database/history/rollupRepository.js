@@ -1,4 +1,4 @@
-import { ceilTs, floorTs } from '../../utils/timeRange';
+import { alignRange, ceilTs, floorTs } from '../../utils/timeRange';
 import { formatAggregates } from './aggregates';
 import { ENERGY_FIELDS, ROLLUP_LEVELS_MS, SERIES } from './series';
 import {
@@ -6,6 +6,7 @@ import {
   formatValueChunks,
   formatValues,
   matchPoints,
+  matchRange,
   matchSource,
 } from './sqlLiterals';
 
@@ -39,17 +40,31 @@ export function splitRangeByLevel(range, levelsMs = ROLLUP_LEVELS_MS) {
   ];
 }
 
-function decodeSummary(row, { column, scale }) {
-  const weight = row[`${column}_weight`];
-  return weight === null
-    ? null
-    : {
-        min: row[`${column}_min`] / scale,
-        mean: row[`${column}_sum`] / weight / scale,
-        max: row[`${column}_max`] / scale,
-        weight,
-      };
+/*
+ * The aggregates of a bucket are read as one JSON array, because fetching 64 separate columns a row
+ * takes twice as long as computing them. `printf` writes NULL as 0.
+ */
+function formatSummaryColumn(seriesList) {
+  const arrays = seriesList.map(
+    ({ column }) => `printf('[%d,%d,%d,%d]',
+      MIN(${column}_min), MAX(${column}_max), SUM(${column}_sum), SUM(${column}_weight))`,
+  );
+  const template = `'[${arrays.map(() => '%s')}]'`;
+  return `printf(${[template, ...arrays]})`;
 }
+
+const decodeSummaries = (text, seriesList) =>
+  JSON.parse(text).map(([min, max, sum, weight], index) => {
+    const { scale } = seriesList[index];
+    return weight === 0
+      ? null
+      : {
+          min: min / scale,
+          mean: sum / weight / scale,
+          max: max / scale,
+          weight,
+        };
+  });
 
 export function createRollupRepository(database) {
   return {
@@ -73,7 +88,9 @@ export function createRollupRepository(database) {
         `WITH part (part_level_ms, from_ts, to_ts) AS (${formatValues(
           parts.map(({ levelMs, fromTs, toTs }) => [levelMs, fromTs, toTs]),
         )})
-        SELECT ${aggregates.fromRollups} FROM (
+        SELECT MIN(first_ts) AS first_ts, MAX(last_ts) AS last_ts, SUM(point_count) AS point_count,
+          ${formatSummaryColumn(seriesList)} AS summaries_json
+        FROM (
           SELECT ${getKey('bucket_ts')} AS bucket_key, ${aggregates.columns}
           FROM part CROSS JOIN history_rollup
           WHERE ${matchSource(deviceKey, source)} AND ${MATCH_PART_BUCKETS}
@@ -89,7 +106,7 @@ export function createRollupRepository(database) {
         firstTs: row.first_ts,
         lastTs: row.last_ts,
         pointCount: row.point_count,
-        summaries: seriesList.map(series => decodeSummary(row, series)),
+        summaries: decodeSummaries(row.summaries_json, seriesList),
       }));
     },
 
@@ -125,6 +142,22 @@ export function createRollupRepository(database) {
           ]),
         ),
       }));
+    },
+
+    /** Resolves with those of `seriesList` that have a value in the coarsest buckets around `range`. */
+    async filterStoredSeries(deviceKey, source, range, seriesList) {
+      const counts = seriesList.map(
+        ({ column }) => `COUNT(${column}_weight) AS ${column}`,
+      );
+      const [row] = await database.executeSql(
+        `SELECT ${counts} FROM history_rollup
+        WHERE ${matchSource(
+          deviceKey,
+          source,
+        )} AND level_ms = ${COARSEST_LEVEL_MS}
+          AND ${matchRange('bucket_ts', alignRange(range, COARSEST_LEVEL_MS))}`,
+      );
+      return seriesList.filter(({ column }) => row[column] > 0);
     },
 
     /** Resolves with the HistoryExtent or null, and the series of the newest coarse bucket. */

@@ -47,13 +47,16 @@ export const SERIES = [
 
 export const POINT_SERIES = SERIES.filter(({ expression }) => !expression);
 
+/** Ah are stored as millicoulombs and Wh as millijoules. */
+export const ENERGY_SCALE = 3.6e6;
+
 /** The fields of an Energy in `history_rollup`. */
 export const ENERGY_FIELDS = [
   { name: 'coveredMs', column: 'covered_ms', scale: 1 },
-  { name: 'chargedAh', column: 'charged_uah', scale: 1e6 },
-  { name: 'dischargedAh', column: 'discharged_uah', scale: 1e6 },
-  { name: 'chargedWh', column: 'charged_uwh', scale: 1e6 },
-  { name: 'dischargedWh', column: 'discharged_uwh', scale: 1e6 },
+  { name: 'chargedAh', column: 'charged_mc', scale: ENERGY_SCALE },
+  { name: 'dischargedAh', column: 'discharged_mc', scale: ENERGY_SCALE },
+  { name: 'chargedWh', column: 'charged_mj', scale: ENERGY_SCALE },
+  { name: 'dischargedWh', column: 'discharged_mj', scale: ENERGY_SCALE },
 ];
 
 export const encodeValue = (value, scale) =>

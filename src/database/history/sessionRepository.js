@@ -1,12 +1,12 @@
-import { decodeValue, encodeValue } from './series';
+import { ENERGY_SCALE, decodeValue, encodeValue } from './series';
 import { formatInteger, formatValueChunks, matchOverlap } from './sqlLiterals';
 
 const FIELDS = [
   { name: 'startTs', column: 'start_ts', scale: 1 },
   { name: 'endTs', column: 'end_ts', scale: 1 },
   { name: 'openUntilTs', column: 'open_until_ts', scale: 1 },
-  { name: 'ah', column: 'net_uah', scale: 1e6 },
-  { name: 'wh', column: 'net_uwh', scale: 1e6 },
+  { name: 'ah', column: 'net_mc', scale: ENERGY_SCALE },
+  { name: 'wh', column: 'net_mj', scale: ENERGY_SCALE },
   { name: 'minV', column: 'min_mv', scale: 1000 },
   { name: 'maxV', column: 'max_mv', scale: 1000 },
   { name: 'peakA', column: 'peak_ma', scale: 1000 },

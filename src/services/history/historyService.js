@@ -78,8 +78,15 @@ export function createHistoryService({ clock, database, deviceService }) {
       }),
 
     /** @param {import('../../types/history').ChartQuery} query */
-    loadChart: async query =>
-      loadChart(repositories, ...resolveQuery(query), selectSeries(query)),
+    async loadChart(query) {
+      const scope = resolveQuery(query);
+      // Most packs have half of the 32 cell columns, and empty columns cost as much as full ones.
+      const seriesList = await rollupRepository.filterStoredSeries(
+        ...scope,
+        selectSeries(query),
+      );
+      return loadChart(repositories, ...scope, seriesList);
+    },
 
     loadDailyEnergy: async query =>
       loadDailyEnergy(repositories, ...resolveQuery(query)),
