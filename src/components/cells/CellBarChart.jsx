@@ -1,24 +1,31 @@
 import { Path } from '@shopify/react-native-skia';
 import { nice, range, ticks } from 'd3-array';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { Bar, CartesianChart } from 'victory-native';
+import { CartesianChart } from 'victory-native';
 import useChartFont from '../../hooks/useChartFont';
 import useFormatter from '../../hooks/useFormatter';
+import CellBar from './CellBar';
 
 const Y_KEYS = ['voltage'];
 const Y_TICK_COUNT = 4;
 const MIN_SPAN_V = 0.03;
-const MAX_LABEL_COUNT = 16;
+const MIN_LABEL_WIDTH = 22;
 const MAX_BAR_WIDTH = 36;
-const BAR_ANIMATION = { type: 'timing', duration: 300 };
-const BAR_CORNERS = { topLeft: 4, topRight: 4 };
 
 /** Returns round axis limits that leave room below the lowest bar and for the marker above the highest. */
 function getVoltageDomain({ minV, maxV }) {
   const marginV = Math.max(maxV - minV, MIN_SPAN_V) / 3;
   return nice(Math.max(0, minV - marginV), maxV + marginV, Y_TICK_COUNT);
+}
+
+/** Returns how many cells share one axis label on a screen of `screenWidth`. */
+function getLabelStep(cellCount, screenWidth) {
+  if (screenWidth / cellCount >= MIN_LABEL_WIDTH) {
+    return 1;
+  }
+  return cellCount > 24 ? 4 : 2;
 }
 
 const createMarkerPath = ({ x, y }) => `M ${x - 5} ${y - 12} h 10 l -5 7 z`;
@@ -36,7 +43,7 @@ export default function CellBarChart({
   const { formatNumber, formatQuantity } = useFormatter();
   const { maxIndex, minIndex } = statistics;
   const voltageDomain = getVoltageDomain(statistics);
-  const labelStep = Math.ceil(cellV.length / MAX_LABEL_COUNT);
+  const labelStep = getLabelStep(cellV.length, useWindowDimensions().width);
   const labeledNumbers = range(labelStep, cellV.length + 1, labelStep);
   const axisStyle = { font, labelColor: colors.onSurfaceVariant };
 
@@ -90,16 +97,14 @@ export default function CellBarChart({
         {({ points, chartBounds }) => (
           <>
             {points.voltage.map((point, index) => (
-              <Bar
+              <CellBar
                 key={index}
-                points={[point]}
-                chartBounds={chartBounds}
-                barWidth={Math.min(
+                point={point}
+                baseY={chartBounds.bottom}
+                width={Math.min(
                   MAX_BAR_WIDTH,
                   ((chartBounds.right - chartBounds.left) / cellV.length) * 0.7,
                 )}
-                roundedCorners={BAR_CORNERS}
-                animate={BAR_ANIMATION}
                 color={getBarColor(index)}
               />
             ))}

@@ -51,7 +51,12 @@ export default function CellStripTile({ deviceId, isStale, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 0, flexDirection: 'row', alignItems: 'center' },
+  tile: {
+    flexGrow: 0,
+    justifyContent: 'space-between',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   bars: {
     width: '58%',
     height: MAX_BAR_HEIGHT,

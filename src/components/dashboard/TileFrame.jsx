@@ -23,7 +23,6 @@ export default function TileFrame({ isStale, style, ...viewProps }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,

@@ -40,7 +40,7 @@ export default function AdvancedScreen({ navigation }) {
     >
       <RowGroup>
         <ListRow
-          icon="timeline-alert-outline"
+          icon="bell-outline"
           label={t('advanced.openEvents')}
           onPress={() => navigation.navigate('Events', { deviceId })}
         />

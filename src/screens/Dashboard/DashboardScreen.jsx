@@ -104,7 +104,8 @@ export default function DashboardScreen({ navigation }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
-    statusBarFill: { backgroundColor: colors.hero },
+    // It overlaps the hero, so that rounding to pixels leaves no seam.
+    statusBarFill: { marginBottom: -1, backgroundColor: colors.hero },
     content: {
       width: '100%',
       maxWidth: MAX_CONTENT_WIDTH,

@@ -12,7 +12,7 @@ import useLiveValue from '../../hooks/useLiveValue';
 const MENU_SECTIONS = {
   battery: {
     Health: 'heart-pulse',
-    Events: 'timeline-alert-outline',
+    Events: 'bell-outline',
     BmsSettings: 'tune-variant',
     DashboardEditor: 'view-dashboard-edit-outline',
     Diagnostics: 'signal',
