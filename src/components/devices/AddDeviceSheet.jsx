@@ -3,20 +3,26 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { SPACING } from '../../config/theme/dimensions';
 import useAddDeviceForm from '../../hooks/useAddDeviceForm';
+import useBluetoothProblem from '../../hooks/useBluetoothProblem';
 import useBmsIdentity from '../../hooks/useBmsIdentity';
 import ActionButton from '../common/ActionButton';
+import BluetoothProblemBanner from '../connection/BluetoothProblemBanner';
 import BottomSheet from '../layout/BottomSheet';
-import BluetoothProblemBanner from './BluetoothProblemBanner';
 import BmsIdentityCard from './BmsIdentityCard';
 import DeviceNameField from './DeviceNameField';
 import KeptHistoryChoice from './KeptHistoryChoice';
 import ProtocolChoice from './ProtocolChoice';
 
-const EXPLAINED_ERROR_CODES = ['notSupportedBms', 'connectFailed'];
+const ERROR_MESSAGE_KEYS = {
+  notSupportedBms: 'devices.add.notSupportedBms.message',
+  connectFailed: 'connection.linkHeld',
+};
 
 /** Identifies the BMS of `scanResult`, then names and saves it. A logger is only named. */
 export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
   const { t } = useTranslation();
+  const { bluetoothProblem, openBluetoothProblemSettings } =
+    useBluetoothProblem();
   const isLogger = scanResult.category === 'logger';
   const { identity, errorCode, retryIdentification } = useBmsIdentity(
     isLogger ? null : scanResult.bleId,
@@ -28,13 +34,15 @@ export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
   );
 
   if (errorCode !== null) {
-    const isExplained = EXPLAINED_ERROR_CODES.includes(errorCode);
+    const messageKey = ERROR_MESSAGE_KEYS[errorCode];
     return (
       <BottomSheet
         title={t(
-          `devices.add.${isExplained ? errorCode : 'connectFailed'}.title`,
+          errorCode === 'notSupportedBms'
+            ? 'devices.add.notSupportedBms.title'
+            : 'devices.add.connectFailed.title',
         )}
-        message={isExplained && t(`devices.add.${errorCode}.message`, { name })}
+        message={messageKey && t(messageKey, { name })}
         onDismiss={onClose}
         footer={
           <>
@@ -46,7 +54,12 @@ export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
           </>
         }
       >
-        <BluetoothProblemBanner />
+        {bluetoothProblem !== null && (
+          <BluetoothProblemBanner
+            problem={bluetoothProblem}
+            onOpenSettings={openBluetoothProblemSettings}
+          />
+        )}
       </BottomSheet>
     );
   }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useBluetoothProblem from '../../hooks/useBluetoothProblem';
 import NoticeBanner from '../common/NoticeBanner';
-import BluetoothProblemBanner from './BluetoothProblemBanner';
+import BluetoothProblemBanner from '../connection/BluetoothProblemBanner';
 
 const MESSAGES_BY_STATUS = {
   idle: { messageKey: 'devices.scan.hint' },
@@ -25,9 +25,15 @@ const MESSAGES_BY_STATUS = {
 /** Shows the BluetoothProblem, or else why `scan` has no results. */
 export default function ScanMessage({ scan }) {
   const { t } = useTranslation();
-  const { bluetoothProblem } = useBluetoothProblem();
+  const { bluetoothProblem, openBluetoothProblemSettings } =
+    useBluetoothProblem();
   if (bluetoothProblem !== null) {
-    return <BluetoothProblemBanner />;
+    return (
+      <BluetoothProblemBanner
+        problem={bluetoothProblem}
+        onOpenSettings={openBluetoothProblemSettings}
+      />
+    );
   }
   if (scan.results.length > 0) {
     return null;
