@@ -34,6 +34,7 @@ export default function KeptHistorySection({ keptDevices, onOpen, onErase }) {
                 description={t('devices.kept.deletedOn', {
                   date: formatTimestamp(device.deletedAt, 'date'),
                 })}
+                trailing={false}
                 onPress={() => onOpen(device)}
               />
             </View>

@@ -55,7 +55,7 @@ export default function SavedDeviceList({
             <ListRow
               icon="battery-plus-outline"
               label={t('devices.empty.title')}
-              description={t('devices.empty.message')}
+              description={t('devices.empty.listMessage')}
             />
           </RowGroup>
         }

@@ -11,18 +11,18 @@ export default function ScanResultRow({ scanResult, knownDevice, onPress }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const { category, name, rssi } = scanResult;
+  const isSaved = knownDevice?.deletedAt === null;
   const descriptionParts = [
     knownDevice?.kind === 'bms'
       ? knownDevice.protocol
       : t(`devices.scan.categories.${category}`),
     rssi !== null && formatQuantity('signalStrength', rssi).text,
-    knownDevice?.deletedAt === null &&
-      t('devices.scan.savedAs', { name: knownDevice.name }),
+    isSaved && t('devices.scan.alreadySaved'),
   ];
   return (
     <ListRow
       icon={category === 'logger' ? 'chip' : 'bluetooth'}
-      label={name ?? t('devices.scan.unnamed')}
+      label={isSaved ? knownDevice.name : name ?? t('devices.scan.unnamed')}
       description={descriptionParts.filter(Boolean).join(' · ')}
       trailing={
         <View style={styles.trailing}>

@@ -71,7 +71,12 @@ export const SCENES = [
       await tap(t('devices.title'));
       await waitForText(`JK02_32S · ${t('devices.saved.states.connected')}`);
       await capture('devices-saved');
-      const from = { x: page.viewportSize().width - 120, y: 150 };
+      const { x, y } = await page
+        .getByRole('button', {
+          name: t('devices.saved.optionsFor', { name: 'House' }),
+        })
+        .boundingBox();
+      const from = { x: x - 10, y: y + 20 };
       await dragTouches(page, [{ from, to: { ...from, x: from.x - 180 } }]);
       await capture('devices-swipe');
       await page

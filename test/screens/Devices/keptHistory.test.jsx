@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createDeviceRepository } from '../../../src/database/deviceRepository';
+import KeptHistoryScreen from '../../../src/screens/History/KeptHistoryScreen';
 import { openAddForm } from '../../support/deviceActions';
 import { renderApp } from '../../support/renderApp';
 
@@ -15,6 +16,14 @@ const renderAppWithKeptDevice = fields =>
 
 const listStoredDevices = app =>
   createDeviceRepository(app.platformAdapters.database).listDevices();
+
+test('tapping a kept device opens its history', async () => {
+  const app = await renderAppWithKeptDevice({ id: 'house' });
+  await app.press(/^House, Deleted/);
+  expect(screen.UNSAFE_getByType(KeptHistoryScreen).props.route.params).toEqual(
+    { deviceId: 'house' },
+  );
+});
 
 test('erasing asks first, then removes the device', async () => {
   const app = await renderAppWithKeptDevice();

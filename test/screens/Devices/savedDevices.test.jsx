@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import LoggerScreen from '../../../src/screens/Logger/LoggerScreen';
 import { DAY_MS } from '../../../src/utils/timing';
 import {
   openAddForm,
@@ -62,6 +63,23 @@ test('tapping a device connects it and returns to the Dashboard', async () => {
   expect(queryButton(/^E-bike, JK02_24S · connected/)).toBeOnTheScreen();
 });
 
+test('tapping a logger opens its screen', async () => {
+  const logger = {
+    id: 'logger1',
+    name: 'Shed',
+    bleId: 'L',
+    kind: 'logger',
+    protocol: 'none',
+    model: null,
+    serialNumber: null,
+  };
+  const app = await renderDevicesScreen([HOUSE, logger]);
+  await app.press('Shed, Logger');
+  expect(screen.UNSAFE_getByType(LoggerScreen).props.route.params).toEqual({
+    deviceId: 'logger1',
+  });
+});
+
 test('saving a second BMS returns to the Dashboard', async () => {
   const app = await renderDevicesScreen([HOUSE]);
   await openAddForm(app, /^JK-B2A24S15P/);
@@ -71,7 +89,7 @@ test('saving a second BMS returns to the Dashboard', async () => {
 
 test('a saved BMS in the scan results opens instead of being saved twice', async () => {
   const app = await renderDevicesScreen();
-  await openAddForm(app, /^JK-B2A24S15P, JK02_24S · .* · saved as E-bike$/);
+  await openAddForm(app, /^E-bike, JK02_24S · .* · saved$/);
   expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
 });
 
