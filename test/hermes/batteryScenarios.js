@@ -1,4 +1,5 @@
 import { getCellStatistics } from '../../src/battery/cellStatistics';
+import { estimateRemainingTime } from '../../src/battery/chargeState';
 import {
   CHEMISTRIES,
   findUnsafeSettings,
@@ -43,3 +44,6 @@ export const orderDependentEdits = () => [
     'C',
   ),
 ];
+
+export const estimateRemainingTimes = () =>
+  READINGS.map(reading => estimateRemainingTime(reading, reading.currentA));
