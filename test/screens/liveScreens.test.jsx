@@ -35,7 +35,7 @@ describe('Dashboard', () => {
   test('replaces the time estimate with the age of stale values', async () => {
     const app = await renderWithReading({ ...HALF_FULL, currentA: 40 });
 
-    app.faults.setInRange(false);
+    await app.perform(() => app.faults.setInRange(false));
     await app.advanceTime(12000);
 
     expect(screen.queryByText('Full in')).toBeNull();

@@ -1,8 +1,8 @@
 const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
 // The CommonJS build of gesture-handler is not workletized, so use its source entry.
-const selectEntryPoint = manifest =>
-  manifest.name === 'react-native-gesture-handler'
+const selectEntryPoint = (manifest, packageDirectory) =>
+  packageDirectory.includes('react-native-gesture-handler')
     ? { ...manifest, main: manifest['react-native'] }
     : manifest;
 
