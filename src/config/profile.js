@@ -12,3 +12,19 @@ export const DEFAULT_PROFILE = {
   indicatorStyle: 'ring',
   loggingIntervalS: 10,
 };
+
+/** A JK04 balancer reports no current, power, temperature or cycle count. */
+const BALANCER_PROFILE = {
+  ...DEFAULT_PROFILE,
+  tiles: [
+    'maxCellV',
+    'minCellV',
+    'averageCellV',
+    'cellDeltaMv',
+    'packV',
+    'balanceA',
+  ],
+};
+
+export const getDefaultProfile = protocol =>
+  protocol === 'JK04' ? BALANCER_PROFILE : DEFAULT_PROFILE;

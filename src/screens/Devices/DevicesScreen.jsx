@@ -36,7 +36,7 @@ export default function DevicesScreen() {
   function startVisibleScan() {
     startScan();
     // The results appear below the last saved device.
-    if (savedDevices.length > 2) {
+    if (savedDevices.length > 1) {
       listRef.current.scrollToIndex({
         index: savedDevices.length - 1,
         animated: true,

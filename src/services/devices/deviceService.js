@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 import { v4 as createUuid } from 'uuid';
 import { DEMO_DEVICE_ID } from '../../config/devices';
-import { DEFAULT_PROFILE } from '../../config/profile';
+import { getDefaultProfile } from '../../config/profile';
 import { createDeviceRepository } from '../../database/deviceRepository';
 import { createProfileRepository } from '../../database/profileRepository';
 import { DEMO_BLE_ID } from '../../simulator/demoTransport';
@@ -75,7 +75,7 @@ export function createDeviceService({ clock, database, preferenceService }) {
     const device = await deviceRepository.insertDevice({
       id: createUuid(),
       createdAt: clock.now(),
-      profile: DEFAULT_PROFILE,
+      profile: getDefaultProfile(fields.protocol),
       ...fields,
     });
     devicesById.set(device.id, device);

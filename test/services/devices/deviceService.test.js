@@ -85,8 +85,23 @@ describe.each(DATABASE_VARIANTS)('storage on $engine $platform', variant => {
   });
 });
 
-describe('updates', () => {
+describe('saving and updating', () => {
   beforeEach(() => installApp());
+
+  test('a JK04 gets tiles that a balancer supplies', async () => {
+    const { profile } = await service.saveDevice({
+      ...HOUSE,
+      protocol: 'JK04',
+    });
+    expect(profile.tiles).toEqual([
+      'maxCellV',
+      'minCellV',
+      'averageCellV',
+      'cellDeltaMv',
+      'packV',
+      'balanceA',
+    ]);
+  });
 
   test('concurrent profile changes are all stored', async () => {
     const { id } = await service.saveDevice(HOUSE);
