@@ -1,45 +1,26 @@
 import { BLE_IDS } from '../../dev/devices/presets';
-import { createSimulatedEnvironment } from '../../dev/devices/simulatedEnvironment';
+import { migrateDatabase } from '../../src/database/migrations';
 import { createBluetoothService } from '../../src/services/connection/bluetoothService';
 import { createConnectionService } from '../../src/services/connection/connectionService';
 import { createDeviceService } from '../../src/services/devices/deviceService';
 import { createPreferenceService } from '../../src/services/preferenceService';
 import { createDemoTransport } from '../../src/simulator/demoTransport';
-import { createSimulatedClock } from './simulatedClock';
-import { openTestDatabase } from './testDatabase';
+import { createTestPhone } from './testPhone';
 
 /** Long enough for a simulated BMS to connect and send the three frames that confirm its protocol. */
 export const STARTUP_DURATION_MS = 3000;
 
-function createAppState() {
-  const listeners = new Set();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    setForeground: isForeground =>
-      listeners.forEach(listener => listener(isForeground)),
-  };
-}
-
-/** Creates the connection services, not yet started, over simulated devices and an empty database. */
-export async function createConnectionFixture({ permission } = {}) {
-  const clock = createSimulatedClock();
-  const appState = createAppState();
-  const environment = createSimulatedEnvironment({ clock, permission });
-  const { bleTransport, permissions } = environment;
+/** Creates the connection services, not yet started, on a test phone. */
+export async function createConnectionFixture() {
+  const { clock, environment, platformAdapters } = await createTestPhone();
+  await migrateDatabase(platformAdapters.database);
   const deviceService = createDeviceService({
-    clock,
-    database: await openTestDatabase(),
-    preferenceService: createPreferenceService({
-      preferenceStorage: { setItem: async () => {} },
-    }),
+    ...platformAdapters,
+    preferenceService: createPreferenceService(platformAdapters),
   });
-  const adapters = { clock, appState, bleTransport, permissions };
-  const bluetoothService = createBluetoothService(adapters);
+  const bluetoothService = createBluetoothService(platformAdapters);
   const connectionService = createConnectionService({
-    ...adapters,
+    ...platformAdapters,
     demoTransport: createDemoTransport({ clock }),
     bluetoothService,
     deviceService,
@@ -66,7 +47,7 @@ export async function createConnectionFixture({ permission } = {}) {
   return {
     ...environment,
     clock,
-    appState,
+    appState: platformAdapters.appState,
     deviceService,
     bluetoothService,
     connectionService,
