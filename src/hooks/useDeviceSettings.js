@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { getWriteBlockReason } from '../battery/writeAccess';
 import { connectDevice, selectLiveDevice } from '../store/slices/liveSlice';
@@ -8,6 +8,7 @@ import {
   deleteBackup,
   loadSettingsRecords,
   refreshSettings,
+  retainConnection,
   selectDeviceSettings,
   writeSettings,
 } from '../store/slices/settingsSlice';
@@ -21,11 +22,15 @@ export default function useDeviceSettings(deviceId) {
   const entry = useSelector(state => selectDeviceSettings(state, deviceId));
   const status = useSelector(state => selectLiveDevice(state, deviceId).status);
   const device = devices.find(({ id }) => id === deviceId) ?? null;
+  const releaseConnection = useRef(null);
 
   const actions = useMemo(
     () => ({
       loadRecords: () => dispatch(loadSettingsRecords(deviceId)),
-      connectDevice: () => dispatch(connectDevice(deviceId)),
+      connectDevice() {
+        dispatch(connectDevice(deviceId));
+        releaseConnection.current ??= dispatch(retainConnection(deviceId));
+      },
       refreshSettings: () => dispatch(refreshSettings(deviceId)),
       writeSettings: request => dispatch(writeSettings(deviceId, request)),
       clearWriteReport: () => dispatch(clearWriteReport(deviceId)),
@@ -38,6 +43,11 @@ export default function useDeviceSettings(deviceId) {
 
   useEffect(() => {
     actions.loadRecords();
+    // A battery that was connected only to read its settings must be free again for other apps.
+    return () => {
+      releaseConnection.current?.();
+      releaseConnection.current = null;
+    };
   }, [actions]);
 
   return {

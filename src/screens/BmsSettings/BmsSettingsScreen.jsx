@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import IconAction from '../../components/common/IconAction';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import SettingsPlaceholder from '../../components/settings/SettingsPlaceholder';
-import { MINUTE_MS } from '../../utils/timing';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
 import useFormatter from '../../hooks/useFormatter';
+import { MINUTE_MS } from '../../utils/timing';
 import SettingsEditor from './SettingsEditor';
 
 /** Other reasons pass when the link changes, so they block only Save and keep the user's edits. */
@@ -18,6 +18,7 @@ export default function BmsSettingsScreen({ navigation, route }) {
   const nowMs = useCurrentTime(MINUTE_MS);
   const deviceSettings = useDeviceSettings(deviceId);
   const { device, deviceLabel, settings, blockReason } = deviceSettings;
+  const canEdit = !VIEW_ONLY_REASONS.includes(blockReason);
   const header = { title: t('settings.title'), onBack: navigation.goBack };
 
   if (device === null || settings === null) {
@@ -33,7 +34,7 @@ export default function BmsSettingsScreen({ navigation, route }) {
       // Typed text has no meaning in another temperature unit or for another device.
       key={[deviceId, settings.protocol, tempUnit].join()}
       deviceSettings={deviceSettings}
-      isEditing={mode === 'edit' && !VIEW_ONLY_REASONS.includes(blockReason)}
+      isEditing={mode === 'edit' && canEdit}
       {...header}
       subtitle={t('settings.subtitle', {
         name: deviceLabel,
@@ -41,7 +42,7 @@ export default function BmsSettingsScreen({ navigation, route }) {
       })}
       actions={
         <>
-          {mode === 'view' && blockReason === null && (
+          {mode === 'view' && canEdit && (
             <IconAction
               icon="pencil-outline"
               label={t('settings.editor.edit')}
