@@ -2,6 +2,9 @@ import { dragTouches, launchBrowser, openPreview } from './support/previewPage';
 
 const SWIPE_DISTANCE = 200;
 
+/** Chromium sends no click for a tap that interrupts the fling of a swipe. */
+const FLING_DURATION_MS = 1000;
+
 let browser;
 let page;
 
@@ -21,6 +24,7 @@ beforeEach(async () => {
   await dragTouches(page, [
     { from, to: { x: from.x - SWIPE_DISTANCE, y: from.y } },
   ]);
+  await page.waitForTimeout(FLING_DURATION_MS);
 });
 
 afterEach(() => page.context().close());
