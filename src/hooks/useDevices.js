@@ -10,7 +10,7 @@ import {
   selectKeptDevices,
   setDemoMode,
   updateDevice,
-  updateProfile,
+  updateDeviceProfile,
 } from '../store/slices/devicesSlice';
 import { showSaveFailure } from '../store/slices/toastSlice';
 import { localizeDevice } from '../utils/localizeDevice';
@@ -43,7 +43,7 @@ export default function useDevices() {
     return {
       selectDevice: id => dispatch(activateDevice(id)),
       updateDevice: bindThunk(updateDevice),
-      updateProfile: bindThunk(updateProfile),
+      updateDeviceProfile: bindThunk(updateDeviceProfile),
       deleteDevice: bindThunk(deleteDevice),
       eraseKeptDevice: bindThunk(eraseKeptDevice),
       setDemoMode: bindThunk(setDemoMode),

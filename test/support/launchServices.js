@@ -21,7 +21,9 @@ export async function launchServices(phone) {
         bleId: BLE_IDS.JK02_32S,
         protocol: 'JK02_32S',
       });
-      await services.deviceService.updateProfile(id, { loggingIntervalS });
+      await services.deviceService.updateDeviceProfile(id, {
+        loggingIntervalS,
+      });
       return id;
     },
 

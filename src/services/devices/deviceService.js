@@ -5,6 +5,7 @@ import { getDefaultProfile } from '../../config/profile';
 import { createDeviceRepository } from '../../database/deviceRepository';
 import { createProfileRepository } from '../../database/profileRepository';
 import { DEMO_BLE_ID } from '../../simulator/demoTransport';
+import { createTaskQueue } from '../../utils/taskQueue';
 
 const DEMO_DEVICE_FIELDS = {
   id: DEMO_DEVICE_ID,
@@ -35,17 +36,13 @@ export function createDeviceService({ clock, database, preferenceService }) {
   const emitter = createNanoEvents();
   const deviceRepository = createDeviceRepository(database);
   const profileRepository = createProfileRepository(database);
+  const enqueueTask = createTaskQueue();
   let devicesById = new Map();
   let activeDeviceId = null;
-  let lastOperation = Promise.resolve();
 
   /** Wraps `operation` so that it starts after all earlier ones have settled and reads their results. */
   function serializeOperation(operation) {
-    return (...parameters) => {
-      const result = lastOperation.then(() => operation(...parameters));
-      lastOperation = Promise.allSettled([result]);
-      return result;
-    };
+    return (...parameters) => enqueueTask(() => operation(...parameters));
   }
 
   const isDemoMode = () => preferenceService.getPreferences().demoMode;
@@ -157,7 +154,7 @@ export function createDeviceService({ clock, database, preferenceService }) {
       }
     }),
 
-    updateProfile: serializeOperation(async (id, changes) => {
+    updateDeviceProfile: serializeOperation(async (id, changes) => {
       const device = devicesById.get(id);
       const profile = { ...device.profile, ...changes };
       await profileRepository.saveProfile(id, profile);

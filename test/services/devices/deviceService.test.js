@@ -64,7 +64,7 @@ describe.each(DATABASE_VARIANTS)('storage on $engine $platform', variant => {
       readOnly: false,
       lastSeenAt: 1799668800123,
     });
-    await service.updateProfile(id, { tiles: ['cycles'] });
+    await service.updateDeviceProfile(id, { tiles: ['cycles'] });
     const expectedDevice = service.getDevice(id);
 
     await launchService();
@@ -106,8 +106,8 @@ describe('saving and updating', () => {
   test('concurrent profile changes are all stored', async () => {
     const { id } = await service.saveDevice(HOUSE);
     await Promise.all([
-      service.updateProfile(id, { tileSize: 'large' }),
-      service.updateProfile(id, { indicatorStyle: 'bar' }),
+      service.updateDeviceProfile(id, { tileSize: 'large' }),
+      service.updateDeviceProfile(id, { indicatorStyle: 'bar' }),
     ]);
     await launchService();
     expect(service.getDevice(id).profile).toMatchObject({

@@ -34,7 +34,9 @@ test('the first reading and then one reading an interval are stored', async () =
 });
 
 test('a new logging interval applies at once and causes no gap', async () => {
-  await app.deviceService.updateProfile(deviceId, { loggingIntervalS: 60 });
+  await app.deviceService.updateDeviceProfile(deviceId, {
+    loggingIntervalS: 60,
+  });
   await app.clock.advanceTime(2 * MINUTE_MS);
 
   const { timestamps, gaps } = await loadChart();
