@@ -1,5 +1,5 @@
 /** Long enough for every simulated device to advertise. */
-export const DISCOVERY_DURATION_MS = 2000;
+const DISCOVERY_DURATION_MS = 2000;
 
 /** Long enough for a simulated BMS to send its device info and first reading. */
 export const IDENTIFICATION_DURATION_MS = 3000;
