@@ -4,7 +4,7 @@ import { convertToMilliunits } from './settingValues';
  * Pairs of settings that must keep their order. The BMS does not enforce the two rules
  * around balanceStartV and the recovery voltages, so real devices often violate them.
  */
-export const ORDER_RULES = [
+const ORDER_RULES = [
   ['powerOffV', '<', 'cellUndervoltageProtectionV'],
   ['cellUndervoltageProtectionV', '<', 'cellUndervoltageRecoveryV'],
   ['cellUndervoltageRecoveryV', '<', 'cellOvervoltageRecoveryV'],

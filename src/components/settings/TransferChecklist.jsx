@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme/dimensions';
 import useSettingTexts from '../../hooks/useSettingTexts';
+import CheckboxRow from '../common/CheckboxRow';
 import RowGroup from '../common/RowGroup';
 import ThemedText from '../common/ThemedText';
-import CheckboxRow from './CheckboxRow';
 
 /** The differing values of a restore or copy, each with its conflict if it has one. */
 export default function TransferChecklist({

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import useSettingTexts from '../../hooks/useSettingTexts';
+import CheckboxRow from '../common/CheckboxRow';
 import NoticeBanner from '../common/NoticeBanner';
 import ChangeList from './ChangeList';
-import CheckboxRow from './CheckboxRow';
 
 /** The diff to confirm. `review` is the result of `useWriteReview`. */
 export default function WriteReview({ protocol, review, report, blockReason }) {

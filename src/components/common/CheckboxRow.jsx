@@ -1,5 +1,5 @@
-import ListRow from '../common/ListRow';
-import ThemedIcon from '../common/ThemedIcon';
+import ListRow from './ListRow';
+import ThemedIcon from './ThemedIcon';
 
 /** A row that is one checkbox. Other props go to ListRow. */
 export default function CheckboxRow({ isChecked, onChange, ...rowProps }) {
