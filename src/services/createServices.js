@@ -38,7 +38,7 @@ const SERVICE_FACTORIES = {
 };
 
 /**
- * Creates every service. A service with background work or subscriptions has `start` and `stop`.
+ * Creates every service. A service can have `load` for its stored state, and `start` and `stop` for background work.
  *
  * @param {import('../types/platform').PlatformAdapters} platformAdapters
  */
@@ -62,6 +62,9 @@ export function createServices(platformAdapters) {
       await services.preferenceService.loadPreferences();
       await migrateDatabase(database);
       await services.deviceService.loadDevices();
+      for (const service of Object.values(services)) {
+        await service.load?.();
+      }
     },
 
     /** Starts background work without waiting for it. */
