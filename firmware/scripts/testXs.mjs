@@ -37,6 +37,10 @@ async function runOnXs(source) {
       return new Uint8Array(0);
     },
   });
+  // The SDK's linker freezes the built-in prototypes, which makes assigning an inherited name throw.
+  await worker.evaluate(
+    '[Object, Array, Error, Function].forEach(type => Object.freeze(type.prototype));',
+  );
   await worker.evaluate(`${source}
     scenario.runScenario()
       .catch(error => JSON.stringify({ error: error.stack }))

@@ -5,7 +5,8 @@
 export default class CodedError extends Error {
   constructor(code, message) {
     super(message);
-    this.name = 'CodedError';
+    // In the firmware Error.prototype is frozen, so assigning `name` would throw.
+    Object.defineProperty(this, 'name', { value: 'CodedError' });
     this.code = code;
   }
 }

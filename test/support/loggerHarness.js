@@ -6,6 +6,7 @@ import { createSimulatedLogger } from '../../src/simulator/simulatedLogger';
 import { createSimulatedClock, flushPromises } from './simulatedClock';
 
 const STEP_MS = 30;
+const TIMEOUT_MS = 120000;
 
 export const UART_CONFIG = {
   linkMode: 'uart',
@@ -40,7 +41,10 @@ export async function waitForResult(clock, promise) {
   let isSettled = false;
   Promise.allSettled([promise]).then(() => (isSettled = true));
   await flushPromises();
-  while (!isSettled) {
+  for (let elapsedMs = 0; !isSettled; elapsedMs += STEP_MS) {
+    if (elapsedMs >= TIMEOUT_MS) {
+      throw new Error(`The promise did not settle within ${TIMEOUT_MS} ms`);
+    }
     await clock.advanceTime(STEP_MS);
   }
   return promise;
