@@ -33,6 +33,10 @@ test('the manifest lists every module that the firmware imports', () => {
   );
 });
 
+test('the linker strips no built-in, since it cannot see the DataView methods that the decoder calls by computed name', () => {
+  expect(manifest.strip).toEqual([]);
+});
+
 test('the partitions follow one another and fill 4 MB', () => {
   const [, ...lines] = readFileSync(
     path.join(ROOT_DIRECTORY, 'firmware/partitions.csv'),
