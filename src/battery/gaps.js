@@ -6,7 +6,7 @@ const MAX_SPACING_IN_INTERVALS = 3;
 export const getMaxSpacingMs = intervalS =>
   MAX_SPACING_IN_INTERVALS * intervalS * SECOND_MS;
 
-function isGapBetween(earlier, later) {
+export function isGapBetween(earlier, later) {
   const intervalS = Math.max(earlier.intervalS, later.intervalS);
   return (
     later.isFirstAfterLinkLoss ||
