@@ -1,1 +1,47 @@
-export default (state = {}) => state;
+import { createSlice } from '@reduxjs/toolkit';
+import { createServiceThunk } from '../createServiceThunk';
+
+const loggerSlice = createSlice({
+  name: 'logger',
+  initialState: { byLoggerId: {}, directBatteryIds: [] },
+  reducers: {
+    setLoggerStates(state, action) {
+      state.byLoggerId = action.payload;
+    },
+    setDirectBatteryIds(state, action) {
+      state.directBatteryIds = action.payload;
+    },
+  },
+});
+
+const { setLoggerStates, setDirectBatteryIds } = loggerSlice.actions;
+
+export function subscribeToServices({ loggerService }, dispatch) {
+  loggerService.on('changed', states => dispatch(setLoggerStates(states)));
+  loggerService.on('directChoiceChanged', batteryIds =>
+    dispatch(setDirectBatteryIds(batteryIds)),
+  );
+}
+
+const createLoggerThunk = name => createServiceThunk('loggerService', name);
+
+export const watchLogger = createLoggerThunk('watchLogger');
+export const reconnectLogger = createLoggerThunk('reconnectLogger');
+export const syncLogger = createLoggerThunk('syncLogger');
+export const configureLogger = createLoggerThunk('configureLogger');
+export const eraseLog = createLoggerThunk('eraseLog');
+export const answerPrompt = createLoggerThunk('answerPrompt');
+export const cancelOperation = createLoggerThunk('cancelOperation');
+export const releaseBmsForScan = createLoggerThunk('releaseBmsForScan');
+export const retainDirectLink = createLoggerThunk('retainDirectLink');
+export const setDirectChoice = createLoggerThunk('setDirectChoice');
+
+/** @returns {import('../../types/loggerSync').LoggerState|null} */
+export const selectLoggerState = (state, loggerId) =>
+  state.logger.byLoggerId[loggerId] ?? null;
+
+/** Whether the user chose to bypass the logger that holds the battery. */
+export const selectIsDirectChosen = (state, batteryId) =>
+  state.logger.directBatteryIds.includes(batteryId);
+
+export default loggerSlice.reducer;

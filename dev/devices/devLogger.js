@@ -1,0 +1,74 @@
+import { createSimulatedLogger } from '../../src/simulator/simulatedLogger';
+import { createSimulatedCard } from '../../src/simulator/simulatedStorage';
+import { floorTs } from '../../src/utils/timeRange';
+import { MINUTE_MS } from '../../src/utils/timing';
+import { BMS_PRESETS } from './presets';
+
+export const LOGGER_BLE_ID = '24:58:7C:C3:11:05';
+
+/** The Device fields of the saved logger, for `seedStorage`. */
+export const LOGGER_DEVICE = {
+  name: 'Shed logger',
+  kind: 'logger',
+  protocol: 'none',
+  bleId: LOGGER_BLE_ID,
+  model: null,
+  serialNumber: null,
+};
+
+const { name, serialNumber, getReading } = BMS_PRESETS.JK02_32S;
+
+/** As another phone configured it: the app matches the JK02_32S preset by its serial number. */
+export const LOGGER_CONFIG = {
+  linkMode: 'uart',
+  intervalS: 60,
+  target: { deviceId: 'other-phone', name, address: null, serialNumber },
+};
+
+/**
+ * Adds a logger with a microSD card and 2,000 records of the JK02_32S preset to `environment`, and
+ * returns its controls. Its UART cable starts unplugged, so the number of records stays exact.
+ * `history` and the other options override those of `createSimulatedLogger`.
+ */
+export function addDevLogger(environment, { clock, history, ...options }) {
+  const card = createSimulatedCard();
+  let isCablePlugged = false;
+  const logger = createSimulatedLogger({
+    clock,
+    bleId: LOGGER_BLE_ID,
+    peripherals: environment.peripherals,
+    getUartReading: timeMs => (isCablePlugged ? getReading(timeMs) : null),
+    config: LOGGER_CONFIG,
+    history:
+      history === null
+        ? null
+        : {
+            recordCount: 2000,
+            getReading,
+            // On whole minutes, the records after a reload are duplicates of those already synced.
+            endTs: floorTs(clock.now(), MINUTE_MS),
+            ...history,
+          },
+    card,
+    ...options,
+  });
+  environment.addPeripheral(logger);
+
+  return {
+    pressButton: logger.pressButton,
+    powerOff: logger.powerOff,
+    restart: logger.restart,
+
+    setCablePlugged(isPlugged) {
+      isCablePlugged = isPlugged;
+    },
+
+    /** The logger mounts a card only at start-up, so inserting it also restarts the logger. */
+    setCardInserted(isInserted) {
+      card.isInserted = isInserted;
+      if (isInserted) {
+        logger.restart();
+      }
+    },
+  };
+}
