@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import useConnection from '../../hooks/useConnection';
 import useDevices from '../../hooks/useDevices';
 import NoticeBanner from '../common/NoticeBanner';
+import RelayNotice from '../logger/RelayNotice';
 import BluetoothProblemBanner, {
   isBluetoothProblem,
 } from './BluetoothProblemBanner';
@@ -23,7 +24,8 @@ export default function ConnectionNotices({ device }) {
           onOpenSettings={openBluetoothProblemSettings}
         />
       )}
-      {status.reason === 'connectFailed' && (
+      <RelayNotice batteryId={device.id} status={status} />
+      {status.reason === 'connectFailed' && !status.isRelayed && (
         <NoticeBanner
           icon="bluetooth-connect"
           message={t('connection.linkHeld')}
