@@ -53,7 +53,15 @@ export function createConfigStore(keyValueStorage) {
         deviceId === currentTarget?.deviceId &&
         address === currentTarget.address;
       const targetId = stored.targetId + (isSameTarget ? 0 : 1);
-      const target = { deviceId, name, address, serialNumber };
+      const knownSerialNumber = isSameTarget
+        ? currentTarget.serialNumber
+        : null;
+      const target = {
+        deviceId,
+        name,
+        address,
+        serialNumber: serialNumber ?? knownSerialNumber,
+      };
       keyValueStorage.set(getTargetKey(targetId), target);
       keyValueStorage.set(CONFIG_KEY, { linkMode, intervalS, targetId });
       stored = { linkMode, intervalS, targetId };

@@ -33,6 +33,18 @@ describe('over Bluetooth', () => {
     expect(batches[0].target.serialNumber).toBe('serial-1');
   });
 
+  test('the reported serial number outlasts a change of the interval', async () => {
+    const { logger, connectPhone } = await createBleHarness();
+    logger.pressButton();
+
+    const { config } = await connectPhone().setConfig({
+      ...BLE_CONFIG,
+      intervalS: 5,
+    });
+
+    expect(config.target.serialNumber).toBe('serial-1');
+  });
+
   test('the logger connects once another central has left the BMS', async () => {
     const { clock, peripherals, connectPhone } = createLoggerHarness({
       config: BLE_CONFIG,
