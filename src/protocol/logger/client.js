@@ -71,6 +71,17 @@ export function createLoggerClient({
     });
   }
 
+  function receiveRecords(requestId, request, bytes) {
+    startTimer(requestId, request);
+    try {
+      request.onRecords(decodeRecords(bytes));
+    } catch (error) {
+      takeRequest(requestId).reject(
+        new CodedError('corruptBatch', error.message),
+      );
+    }
+  }
+
   function handleMessage({ type, requestId, body }) {
     const request = pendingRequests.get(requestId);
     if (type === 'frame') {
@@ -80,8 +91,7 @@ export function createLoggerClient({
     } else if (request === undefined) {
       return;
     } else if (type === 'records') {
-      startTimer(requestId, request);
-      request.onRecords?.(decodeRecords(body));
+      receiveRecords(requestId, request, body);
     } else if (type === 'error') {
       takeRequest(requestId).reject(new CodedError(body.code, body.message));
     } else {
