@@ -1,104 +1,18 @@
-import manifest from '../../firmware/manifest.json';
-import { createLoggerClient } from '../../src/protocol/logger/client';
 import { LOGGER_SERVICE_UUID } from '../../src/protocol/logger/gatt';
-import { getDemoReading } from '../../src/simulator/demoPack';
-import { createSimulatedBms } from '../../src/simulator/simulatedBms';
-import { createSimulatedUartBms } from '../../src/simulator/simulatedUartBms';
 import { MINUTE_MS } from '../../src/utils/timing';
 import {
-  BLE_CONFIG,
   UART_CONFIG,
-  createAwaitedClient,
   getSequences,
   listSequences,
 } from '../support/loggerHarness';
-import { createSimulatedClock } from '../support/simulatedClock';
-import { createFakeBluetooth } from './fakes/fakeBluetooth';
-import * as fakeSdk from './fakes/fakeSdk';
-
-const BMS_ADDRESS = 'C8:47:80:01:02:03/00';
-
-const createBleConfig = address => ({
-  ...BLE_CONFIG,
-  intervalS: 5,
-  target: { ...BLE_CONFIG.target, address },
-});
-
-const createStorageModules = files => ({
-  'embedded:storage/flash': fakeSdk.createFakeFlashStorage(),
-  'embedded:storage/key-value': fakeSdk.createFakeKeyValue(),
-  modules: {
-    importNow(specifier) {
-      if (files === null || specifier !== 'embedded:storage/files') {
-        throw new Error('mount failed');
-      }
-      return files;
-    },
-  },
-});
-
-/** Runs firmware/main.js on fakes of the SDK's modules. */
-async function bootFirmware(storageModules = createStorageModules(null)) {
-  const clock = createSimulatedClock();
-  const bms = createSimulatedBms({
-    clock,
-    bleId: BMS_ADDRESS,
-    name: 'House',
-    protocol: 'JK02_32S',
-  });
-  const { radio, ...bluetoothClasses } = createFakeBluetooth(clock, [bms]);
-  const { Time, Timer } = fakeSdk.createFakeTimeModules(clock);
-  const Digital = fakeSdk.createFakeDigitalClass();
-  const getReading = () => ({
-    ...getDemoReading(clock.now()),
-    cellV: Array(32).fill(3.3),
-  });
-  const sdkModules = {
-    ...storageModules,
-    'embedded:crypt/random': fakeSdk.FakeRandom,
-    'embedded:io/bluetoothle/central': bluetoothClasses,
-    'embedded:io/bluetoothle/peripheral': bluetoothClasses,
-    'embedded:io/digital': Digital,
-    'embedded:io/serial': fakeSdk.createFakeSerialClass(
-      clock,
-      createSimulatedUartBms({ clock, getReading }),
-    ),
-    'mc/config': manifest.config,
-    time: Time,
-    timer: Timer,
-  };
-  jest.resetModules();
-  for (const [specifier, module] of Object.entries(sdkModules)) {
-    jest.doMock(specifier, () => module, { virtual: true });
-  }
-  require('../../firmware/main');
-  await clock.advanceTime(100);
-
-  function connectPhone(mtu = 185) {
-    const client = createLoggerClient({
-      clock,
-      mtu,
-      writePacket: async packet => link.write(packet),
-    });
-    const link = radio.server.connectPhone(mtu, client.receivePacket);
-    return { ...createAwaitedClient(clock, client), link };
-  }
-
-  async function readRecords(phone) {
-    await phone.setTime(clock.now());
-    const { logId } = await phone.getStatus();
-    return (await phone.readBatch({ logId, cursor: 0 })).records;
-  }
-
-  return { clock, radio, Digital, connectPhone, readRecords };
-}
-
-async function bootConfiguredFirmware(config, storageModules) {
-  const firmware = await bootFirmware(storageModules);
-  const phone = firmware.connectPhone();
-  await phone.setConfig(config);
-  return { ...firmware, phone };
-}
+import { createFakeFiles } from './fakes/fakeSdk';
+import {
+  BMS_ADDRESS,
+  bootConfiguredFirmware,
+  bootFirmware,
+  createBleConfig,
+  createStorageModules,
+} from './firmwareHarness';
 
 describe('as a peripheral', () => {
   test('the logger advertises only while no phone is connected', async () => {
@@ -266,7 +180,7 @@ describe('storage', () => {
   });
 
   test('flash and card hold every record after a wrap and a restart', async () => {
-    const storageModules = createStorageModules(fakeSdk.createFakeFiles());
+    const storageModules = createStorageModules(createFakeFiles());
     const { clock } = await bootConfiguredFirmware(
       createBleConfig(BMS_ADDRESS),
       storageModules,
