@@ -3,15 +3,29 @@ import { SECOND_MS } from '../utils/timing';
 /** Writes one record an interval. Only a reading triggers a record, so an outage leaves a gap. */
 export function createRecorder({ clock, log, bootClock, configStore }) {
   const alarms = new Set();
+  let previousAlarms = null;
   let dueTimeMs = 0;
   let isFirstAfterLinkLoss = true;
+
+  /**
+   * An alarm counts from its second consecutive reading, since a corrupt frame can pass the checksum.
+   * Returns false for a link's first reading if it has alarms, which the next one has to confirm.
+   */
+  function confirmAlarms(currentAlarms) {
+    const isDecided = previousAlarms !== null || currentAlarms.length === 0;
+    currentAlarms
+      .filter(key => previousAlarms?.includes(key))
+      .forEach(key => alarms.add(key));
+    previousAlarms = currentAlarms;
+    return isDecided;
+  }
 
   return {
     /** @param {import('../types/battery').Reading} reading */
     addReading(reading) {
-      reading.alarms?.forEach(key => alarms.add(key));
+      const areAlarmsDecided = confirmAlarms(reading.alarms ?? []);
       const nowMs = clock.now();
-      if (nowMs < dueTimeMs) {
+      if (nowMs < dueTimeMs || !areAlarmsDecided) {
         return;
       }
       const { intervalS } = configStore.getConfig();
@@ -35,6 +49,7 @@ export function createRecorder({ clock, log, bootClock, configStore }) {
     },
 
     markLinkLoss() {
+      previousAlarms = null;
       isFirstAfterLinkLoss = true;
     },
 

@@ -36,8 +36,13 @@ export function writeLoggerHistory(
   if (isTimeSet) {
     bootClock.setTime(startTs);
   }
-  for (; startTs + uptimeMs < endTs; uptimeMs += intervalMs) {
-    recorder.addReading(getReading(startTs + uptimeMs));
+  for (let index = 0; index < recordCount; index++) {
+    const reading = getReading(startTs + index * intervalMs);
+    // The first of the two readings is not yet due, and serves to confirm the alarms.
+    uptimeMs = index * intervalMs - 1;
+    recorder.addReading(reading);
+    uptimeMs++;
+    recorder.addReading(reading);
     while (dueCallbacks.length > 0) {
       dueCallbacks.shift()();
     }

@@ -17,7 +17,7 @@
  * @property {number[]} cellV
  * @property {boolean|null} chargeFet
  * @property {boolean|null} dischargeFet
- * @property {string[]|null} alarms Every alarm seen since the previous record.
+ * @property {string[]|null} alarms Every alarm seen in two consecutive readings since the previous record.
  */
 
 /**
