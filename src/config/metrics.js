@@ -1,4 +1,5 @@
 import { getCellStatistics, getDeltaSeverity } from '../battery/cellStatistics';
+import { CELL_INFO_TABLES } from '../protocol/jk/cellInfoTable';
 
 const COLD_THRESHOLD_C = 5;
 
@@ -18,6 +19,7 @@ const selectCellStatistic = name => reading =>
  * @typedef {object} Metric
  * @property {string} quantity A key of QUANTITIES.
  * @property {string} icon
+ * @property {string} [requiredField] A cell frame field that only the protocols with this metric have.
  * @property {(reading: import('../types/battery').Reading) => number|null} selectValue
  * @property {(value: number) => 'normal'|'warning'|'critical'} [getSeverity]
  * @property {string} [historyMetric] The History chart that shows this metric. Its tile has a sparkline.
@@ -38,18 +40,21 @@ export const METRICS = {
   currentA: {
     quantity: 'current',
     icon: 'alpha-a-circle-outline',
+    requiredField: 'currentA',
     selectValue: reading => reading.currentA,
     historyMetric: 'currentA',
   },
   powerW: {
     quantity: 'power',
     icon: 'flash-outline',
+    requiredField: 'currentA',
     selectValue: reading => reading.powerW,
     historyMetric: 'powerW',
   },
   temperature: {
     quantity: 'temperature',
     icon: 'thermometer',
+    requiredField: 'mosTempC',
     selectValue: selectTemperature,
     historyMetric: 'tempsC',
   },
@@ -63,28 +68,33 @@ export const METRICS = {
   cycles: {
     quantity: 'count',
     icon: 'autorenew',
+    requiredField: 'cycles',
     selectValue: reading => reading.cycles,
   },
   socPct: {
     quantity: 'percent',
     icon: 'battery-70',
+    requiredField: 'socPct',
     selectValue: reading => reading.socPct,
     historyMetric: 'socPct',
   },
   remainingAh: {
     quantity: 'charge',
     icon: 'battery-arrow-down-outline',
+    requiredField: 'remainingAh',
     selectValue: reading => reading.remainingAh,
     historyMetric: 'socPct',
   },
   capacityAh: {
     quantity: 'charge',
     icon: 'battery-outline',
+    requiredField: 'capacityAh',
     selectValue: reading => reading.capacityAh,
   },
   sohPct: {
     quantity: 'percent',
     icon: 'heart-pulse',
+    requiredField: 'sohPct',
     selectValue: reading => reading.sohPct,
   },
   maxCellV: {
@@ -108,6 +118,7 @@ export const METRICS = {
   mosTempC: {
     quantity: 'temperature',
     icon: 'chip',
+    requiredField: 'mosTempC',
     selectValue: reading => reading.mosTempC,
   },
   balanceA: {
@@ -116,3 +127,12 @@ export const METRICS = {
     selectValue: reading => reading.balanceA,
   },
 };
+
+/** Returns the keys of the metrics in `reading`, or without a reading, of those that `protocol` can supply. */
+export function getReportedMetricKeys(protocol, reading) {
+  const isReported = ({ selectValue, requiredField = 'cellV' }) =>
+    reading === null
+      ? requiredField in CELL_INFO_TABLES[protocol].fields
+      : selectValue(reading) !== null;
+  return Object.keys(METRICS).filter(key => isReported(METRICS[key]));
+}

@@ -22,16 +22,18 @@ export default function IndicatorReadout({
         color={isStale ? 'onHeroVariant' : 'onHero'}
         unitColor="onHeroVariant"
       />
-      <View style={styles.captionRow}>
-        {icon && <ThemedIcon name={icon} size={16} color={iconColor} />}
-        <ThemedText
-          color="onHeroVariant"
-          maxFontSizeMultiplier={1.15}
-          style={styles.caption}
-        >
-          {caption}
-        </ThemedText>
-      </View>
+      {caption !== undefined && (
+        <View style={styles.captionRow}>
+          {icon && <ThemedIcon name={icon} size={16} color={iconColor} />}
+          <ThemedText
+            color="onHeroVariant"
+            maxFontSizeMultiplier={1.15}
+            style={styles.caption}
+          >
+            {caption}
+          </ThemedText>
+        </View>
+      )}
     </View>
   );
 }

@@ -2,15 +2,17 @@ import RadioRow from '../common/RadioRow';
 import RowGroup from '../common/RowGroup';
 import BottomSheet from './BottomSheet';
 
-/** Offers `options`, each `{ value, label, description?, icon? }`. Other props go to BottomSheet. */
+/** Offers `options`, each `{ value, label, description?, icon? }`. `notice` stands above them. Other props go to BottomSheet. */
 export default function ChoiceSheet({
   options,
   value,
   onSelect,
+  notice,
   ...sheetProps
 }) {
   return (
     <BottomSheet {...sheetProps}>
+      {notice}
       <RowGroup role="radiogroup">
         {options.map(({ value: optionValue, ...rowProps }) => (
           <RadioRow

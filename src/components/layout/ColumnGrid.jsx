@@ -3,14 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../config/theme/dimensions';
 
+const MAX_FONT_SCALE = 1.6;
+
 /**
  * Lays its children out in equal columns: as many as the screen holds at `minColumnWidth`,
- * which grows with the font scale up to `maxFontScale`. `inset` is the padding of an enclosing card.
+ * which grows with the font scale. `inset` is the padding of an enclosing card.
+ * `isBalanced` spreads the children evenly over the rows: 2 and 2, not 3 and 1.
  */
 export default function ColumnGrid({
   minColumnWidth,
   maxColumnCount = Infinity,
-  maxFontScale = 1.6,
+  isBalanced = false,
   inset = 0,
   gap = SPACING.md,
   children,
@@ -20,9 +23,14 @@ export default function ColumnGrid({
   const contentWidth =
     Math.min(width - left - right, MAX_CONTENT_WIDTH) -
     2 * (SPACING.lg + inset);
-  const columnWidth = minColumnWidth * Math.min(fontScale, maxFontScale);
+  const columnWidth = minColumnWidth * Math.min(fontScale, MAX_FONT_SCALE);
   const fittingCount = Math.floor((contentWidth + gap) / (columnWidth + gap));
-  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingCount));
+  const cells = Children.toArray(children);
+  const rowLength = Math.max(1, Math.min(maxColumnCount, fittingCount));
+  const rowCount = Math.ceil(cells.length / rowLength);
+  const columnCount = isBalanced
+    ? Math.ceil(cells.length / rowCount)
+    : rowLength;
   // Rounded down, so that floating-point error cannot wrap the last column.
   const cellStyle = {
     width: `${Math.floor(10000 / columnCount) / 100}%`,
@@ -30,7 +38,7 @@ export default function ColumnGrid({
   };
   return (
     <View style={[styles.grid, { margin: -gap / 2 }]}>
-      {Children.toArray(children).map(child => (
+      {cells.map(child => (
         <View key={child.key} style={cellStyle}>
           {child}
         </View>
