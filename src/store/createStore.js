@@ -11,6 +11,7 @@ import * as preferencesSlice from './slices/preferencesSlice';
 import * as scanSlice from './slices/scanSlice';
 import * as settingsSlice from './slices/settingsSlice';
 import * as startupSlice from './slices/startupSlice';
+import * as storageSlice from './slices/storageSlice';
 import * as toastSlice from './slices/toastSlice';
 import * as trendsSlice from './slices/trendsSlice';
 
@@ -28,6 +29,7 @@ const SLICE_MODULES = {
   scan: scanSlice,
   settings: settingsSlice,
   startup: startupSlice,
+  storage: storageSlice,
   toast: toastSlice,
   trends: trendsSlice,
 };

@@ -1,0 +1,48 @@
+const DEVICES = [{ name: 'House' }, { name: 'E-bike', protocol: 'JK02_24S' }];
+
+export const SCENES = [
+  {
+    name: 'appearance-dashboard',
+    seed: { devices: DEVICES },
+    async run({ t, tap, capture, waitForState }) {
+      await waitForState('connected');
+      await tap(t('dashboard.edit'));
+      await capture('dashboard-editor');
+      for (const indicatorStyle of ['bar', 'cell', 'numeric']) {
+        await tap(t(`dashboardEditor.indicators.${indicatorStyle}`), 'radio');
+        if (indicatorStyle === 'numeric') {
+          await tap(t('dashboardEditor.tileSizes.large'), 'radio');
+        }
+        await tap(t('common.back'));
+        await capture(`dashboard-${indicatorStyle}`);
+        await tap(t('dashboard.edit'));
+      }
+    },
+  },
+  {
+    name: 'appearance-settings',
+    seed: { devices: DEVICES },
+    async run({ t, tap, openTab, capture, scrollDown }) {
+      await openTab('More');
+      await tap(t('more.items.AppSettings.label'));
+      await capture('app-settings');
+      await tap(t('appSettings.retention.label'));
+      await tap(t('appSettings.retention.days', { count: 30 }), 'radio');
+      await capture('app-settings-retention');
+      await tap(t('common.cancel'));
+      await scrollDown();
+      await capture('app-settings-devices');
+      await tap(t('appSettings.about.title'));
+      await capture('about');
+    },
+  },
+  {
+    name: 'appearance-startup-failure',
+    prepare: ({ platformAdapters }) =>
+      platformAdapters.database.executeSql('DROP TABLE device'),
+    async run({ t, waitForText, capture }) {
+      await waitForText(t('startup.databaseUnreadable.title'));
+      await capture('startup-failure');
+    },
+  },
+];
