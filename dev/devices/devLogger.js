@@ -57,7 +57,10 @@ export function addDevLogger(environment, { clock, history, ...options }) {
   return {
     pressButton: logger.pressButton,
     powerOff: logger.powerOff,
-    restart: logger.restart,
+
+    /** `pastHistory` is written first, as a boot between the two. */
+    restart: pastHistory =>
+      logger.restart(pastHistory && { getReading, ...pastHistory }),
 
     setCablePlugged(isPlugged) {
       isCablePlugged = isPlugged;

@@ -23,6 +23,10 @@ export function getWriteBlockReason({ device, status }) {
   return status.isProtocolConfirmed ? null : 'protocolUnconfirmed';
 }
 
+/** Whether the editor can be opened for `blockReason`. It replaces a relayed link with a direct one. */
+export const canOpenEditor = blockReason =>
+  blockReason === null || blockReason === 'relayed';
+
 /** Returns the reason why the settings of `sourceDevice` cannot be copied to `targetDevice`, or null. */
 export function getCopyBlockReason(sourceDevice, targetDevice) {
   if (sourceDevice.chemistry === null || targetDevice.chemistry === null) {

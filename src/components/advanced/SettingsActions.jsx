@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getWriteBlockReason } from '../../battery/writeAccess';
+import { canOpenEditor, getWriteBlockReason } from '../../battery/writeAccess';
 import { SPACING } from '../../config/theme/dimensions';
 import useDevices from '../../hooks/useDevices';
 import useLiveValue from '../../hooks/useLiveValue';
@@ -17,6 +17,7 @@ export default function SettingsActions({ device, onOpenSettings }) {
   const blockReason = useLiveValue(device.id, ({ status }) =>
     getWriteBlockReason({ device, status }),
   );
+  const canEdit = canOpenEditor(blockReason);
 
   function turnOffReadOnly() {
     setIsAskingToUnlock(false);
@@ -26,9 +27,9 @@ export default function SettingsActions({ device, onOpenSettings }) {
   return (
     <View style={styles.actions}>
       <ActionButton
-        icon={blockReason ? 'lock' : 'tune-variant'}
+        icon={canEdit ? 'tune-variant' : 'lock'}
         label={t('advanced.editSettings')}
-        disabled={blockReason !== null}
+        disabled={!canEdit}
         onPress={() => onOpenSettings('edit')}
       />
       {blockReason && (

@@ -8,9 +8,9 @@ import { getDeviceLabel } from '../../utils/deviceLabel';
 import ActionButton from '../common/ActionButton';
 import IconBadge from '../common/IconBadge';
 import NoticeBanner from '../common/NoticeBanner';
+import RadioList from '../common/RadioList';
 import BottomSheet from '../layout/BottomSheet';
 import { CHOICE_SHEETS } from './choiceSheets';
-import OptionList from './OptionList';
 import { PROMPT_SHEETS } from './promptSheets';
 
 /**
@@ -90,7 +90,9 @@ export default function LoggerSheet({
         </View>
       )}
       {warning && <NoticeBanner tone="warning" message={warning} />}
-      <OptionList options={options} value={value} onSelect={onSelect} />
+      {options.length > 0 && (
+        <RadioList options={options} value={value} onSelect={onSelect} />
+      )}
     </BottomSheet>
   );
 }

@@ -4,6 +4,7 @@ import ScreenLayout from '../../components/layout/ScreenLayout';
 import SettingsPlaceholder from '../../components/settings/SettingsPlaceholder';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
+import useDirectLink from '../../hooks/useDirectLink';
 import useFormatter from '../../hooks/useFormatter';
 import { MINUTE_MS } from '../../utils/timing';
 import SettingsEditor from './SettingsEditor';
@@ -19,6 +20,8 @@ export default function BmsSettingsScreen({ navigation, route }) {
   const deviceSettings = useDeviceSettings(deviceId);
   const { device, deviceLabel, settings, blockReason } = deviceSettings;
   const canEdit = !VIEW_ONLY_REASONS.includes(blockReason);
+  const isEditing = mode === 'edit' && canEdit;
+  useDirectLink(deviceId, isEditing);
   const header = { title: t('settings.title'), onBack: navigation.goBack };
 
   if (device === null || settings === null) {
@@ -34,7 +37,7 @@ export default function BmsSettingsScreen({ navigation, route }) {
       // Typed text has no meaning in another temperature unit or for another device.
       key={[deviceId, settings.protocol, tempUnit].join()}
       deviceSettings={deviceSettings}
-      isEditing={mode === 'edit' && canEdit}
+      isEditing={isEditing}
       {...header}
       subtitle={t('settings.subtitle', {
         name: deviceLabel,

@@ -13,6 +13,7 @@ import SettingsPlaceholder from '../../components/settings/SettingsPlaceholder';
 import { SPACING } from '../../config/theme/dimensions';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
+import useDirectLink from '../../hooks/useDirectLink';
 import { MINUTE_MS } from '../../utils/timing';
 
 const SECTIONS = ['backups', 'changeLog', 'copy'];
@@ -22,6 +23,8 @@ export default function SettingsBackupsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const nowMs = useCurrentTime(MINUTE_MS);
   const deviceSettings = useDeviceSettings(deviceId);
+  // Also covers the restore and copy screens, which open above this one.
+  useDirectLink(deviceId);
   const [section, setSection] = useState('backups');
   const [isNaming, setIsNaming] = useState(false);
   const { device, settings, loadState, canRead } = deviceSettings;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getWriteBlockReason } from '../../battery/writeAccess';
+import { canOpenEditor, getWriteBlockReason } from '../../battery/writeAccess';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
 import TitledSection from '../../components/common/TitledSection';
@@ -24,15 +24,14 @@ const MENU_SECTIONS = {
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
   const device = useActiveDevice();
-  const canWrite = useLiveValue(
-    device.id,
-    ({ status }) => getWriteBlockReason({ device, status }) === null,
+  const canEdit = useLiveValue(device.id, ({ status }) =>
+    canOpenEditor(getWriteBlockReason({ device, status })),
   );
   const paramsByRoute = {
     Health: { deviceId: device.id },
     Events: { deviceId: device.id },
     Diagnostics: { deviceId: device.id },
-    BmsSettings: { deviceId: device.id, mode: canWrite ? 'edit' : 'view' },
+    BmsSettings: { deviceId: device.id, mode: canEdit ? 'edit' : 'view' },
   };
   return (
     <ScreenLayout title={t('common.tabs.More')} subtitle={device.name}>

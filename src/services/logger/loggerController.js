@@ -68,7 +68,7 @@ export function createLoggerController(
     }
   }
 
-  /** `runTask` resolves with its changes to the state. Resolves with whether the operation succeeded. */
+  /** `runTask` resolves with `{ summary, error }`. Resolves with whether the operation succeeded. */
   async function runOperation(operationType, prompt, runTask) {
     if (operation !== null) {
       return false;
@@ -83,10 +83,8 @@ export function createLoggerController(
       },
     });
     updateState({ operationType, prompt, summary: null, errorCode: null });
-    const { error = null, summary = null } =
-      (await runTask({ ...dependencies, link, store, operation }).catch(
-        taskError => ({ error: taskError }),
-      )) ?? {};
+    const context = { ...dependencies, link, store, operation };
+    const { summary, error } = await runTask(context);
     operation = null;
     updateState({
       operationType: null,
@@ -100,7 +98,12 @@ export function createLoggerController(
   }
 
   const runSetup = runTask =>
-    runOperation('setup', { type: 'working' }, runTask);
+    runOperation('setup', { type: 'working' }, context =>
+      runTask(context).then(
+        () => ({ summary: null, error: null }),
+        error => ({ summary: null, error }),
+      ),
+    );
 
   function reportProgress(progress) {
     // Records of a cancelled batch can still arrive.
@@ -157,6 +160,7 @@ export function createLoggerController(
         if (watcherCount === 0) {
           pollTimer.cancel();
           cancelUnattendedPrompt();
+          updateState({ summary: null, errorCode: null });
         }
         releaseLink();
       };

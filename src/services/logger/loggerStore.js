@@ -70,7 +70,7 @@ export function createLoggerStore(
      * The events come first: their import is idempotent, and a moved cursor would never repeat it.
      */
     async commitRecords(batteryId, records, position) {
-      await eventService.importLoggerRecords?.(batteryId, records);
+      await eventService.importLoggerRecords(batteryId, records);
       const { importedCount } = await historyService.importPoints(
         batteryId,
         'logger',

@@ -1,5 +1,4 @@
 import { LOGGER_BLE_ID } from '../../../dev/devices/devLogger';
-import { getDemoReading } from '../../../src/simulator/demoPack';
 import { createSimulatedFlash } from '../../../src/simulator/simulatedStorage';
 import { waitForResult } from '../../support/loggerHarness';
 import { createLoggerFixture } from '../../support/loggerFixture';
@@ -41,7 +40,7 @@ async function createTwoBatchFixture(mtu) {
     loggerService.configureLogger(loggerId, { batteryId: batteryIds[1] }),
   );
   fixture.closeScreen();
-  logger.restart({ recordCount: 2, getReading: getDemoReading });
+  logger.restart({ recordCount: 2 });
   await clock.advanceTime(0);
   return Object.assign(fixture, { fault: interceptPackets(fixture, mtu) });
 }

@@ -1,16 +1,13 @@
-import RadioRow from '../common/RadioRow';
-import RowGroup from '../common/RowGroup';
+import RadioRow from './RadioRow';
+import RowGroup from './RowGroup';
 
 /** A single choice among `options`, each `{ value }` and RadioRow props. */
-export default function OptionList({ options, value, onSelect }) {
-  if (options.length === 0) {
-    return null;
-  }
+export default function RadioList({ options, value, onSelect }) {
   return (
     <RowGroup role="radiogroup">
       {options.map(({ value: optionValue, ...rowProps }) => (
         <RadioRow
-          key={optionValue}
+          key={String(optionValue)}
           isSelected={optionValue === value}
           onPress={() => onSelect(optionValue)}
           {...rowProps}

@@ -1,0 +1,188 @@
+import { screen } from '@testing-library/react-native';
+import { LOGGER_BLE_ID, LOGGER_CONFIG } from '../../dev/devices/devLogger';
+import { BLE_IDS } from '../../dev/devices/presets';
+import { createSimulatedFlash } from '../../src/simulator/simulatedStorage';
+import { DAY_MS } from '../../src/utils/timing';
+import {
+  openLoggerScreen,
+  renderLoggerApp,
+  SYNC_DURATION_MS,
+} from '../support/loggerApp';
+import { renderApp, renderConnectedApp } from '../support/renderApp';
+
+const HANDOVER_DURATION_MS = 15000;
+const history = { recordCount: 20 };
+
+const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
+
+describe('sync', () => {
+  test('the first sync imports 2,000 records and the second imports 0', async () => {
+    const app = await renderLoggerApp();
+
+    await app.syncNow();
+    expectText('2,000 records imported');
+
+    await app.syncNow();
+    expectText('0 records imported');
+  });
+
+  test('Stop ends a sync that shows its progress', async () => {
+    const app = await renderLoggerApp({ history: { recordCount: 600 } });
+    await app.press('Sync now');
+    await app.advanceTime(300);
+    expectText(/^\d+\sof 600 records$/);
+
+    await app.press('Stop');
+
+    expectText(/^Sync stopped/);
+  });
+
+  test('the summary names overwritten, estimated and expired records', async () => {
+    const app = await renderLoggerApp({
+      preferences: { retentionDays: 30 },
+      flash: createSimulatedFlash(3),
+      card: null,
+      history: { recordCount: 200, endTs: Date.UTC(2027, 0) - 40 * DAY_MS },
+    });
+    await app.perform(() =>
+      app.logger.restart({ recordCount: 5, isTimeSet: false }),
+    );
+
+    await app.syncNow();
+
+    expectText(/^\d+ records were overwritten before they were synced/);
+    expectText(/^The times of 5 records are estimated/);
+    expectText(/^\d+ records are older than you keep history for/);
+  });
+
+  test('an unknown battery is assigned by asking', async () => {
+    const app = await renderLoggerApp({
+      battery: { protocol: 'JK02_24S' },
+      history,
+    });
+    await app.syncNow();
+
+    await app.press('House', 'radio');
+    await app.advanceTime(1000);
+
+    expectText('20 records imported');
+  });
+
+  test('the demo logger syncs without a permission prompt', async () => {
+    const app = await renderApp({
+      seed: { isDemo: true },
+      permission: 'undetermined',
+    });
+    await openLoggerScreen(app);
+
+    await app.press('Sync now');
+    await app.advanceTime(SYNC_DURATION_MS);
+
+    expectText('2,000 records imported');
+    expect(app.environment.getUsage().promptCount).toBe(0);
+  });
+});
+
+describe('the Logger screen', () => {
+  test('leads to Devices when no logger is saved', async () => {
+    const app = await renderConnectedApp();
+    await openLoggerScreen(app);
+
+    await app.press('Find a logger');
+
+    expect(screen.getByRole('button', { name: /^Scan/ })).toBeOnTheScreen();
+  });
+
+  test('says when the microSD card is removed', async () => {
+    const app = await renderLoggerApp({ history });
+
+    app.logger.setCardInserted(false);
+    await app.advanceTime(4000);
+
+    expectText('microSD not detected, using internal storage');
+  });
+
+  test('reconnects an unreachable logger on request', async () => {
+    const app = await renderLoggerApp({ history });
+    await app.perform(() => app.faults.dropLink(LOGGER_BLE_ID));
+    expectText('Can’t reach the logger');
+
+    await app.press('Try again');
+    await app.advanceTime(1000);
+
+    expect(screen.queryByText('Can’t reach the logger')).toBeNull();
+  });
+
+  test('changes the interval after a press of the button', async () => {
+    const app = await renderLoggerApp({ history });
+    await app.press(/^Record every/);
+    await app.press('10 s', 'radio');
+    await app.advanceTime(1000);
+    expectText('Press BOOT on the logger');
+
+    app.logger.pressButton();
+    await app.advanceTime(3000);
+
+    expect(
+      screen.getByRole('button', { name: 'Record every, 10 s' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('sets up a new logger', async () => {
+    const app = await renderLoggerApp({ config: null, history: null });
+
+    await app.press('Set up');
+    await app.press('House', 'radio');
+    await app.press(/^BLE/, 'radio');
+    await app.advanceTime(HANDOVER_DURATION_MS);
+
+    expectText('Recording now');
+  });
+});
+
+describe('a battery that the logger holds', () => {
+  async function renderRelayedApp() {
+    const app = await renderLoggerApp({
+      battery: { readOnly: false, chemistry: 'lifepo4' },
+      history,
+      config: {
+        ...LOGGER_CONFIG,
+        linkMode: 'ble',
+        target: { ...LOGGER_CONFIG.target, address: BLE_IDS.JK02_32S },
+      },
+    });
+    await app.press('Back');
+    await app.advanceTime(HANDOVER_DURATION_MS);
+    return app;
+  }
+
+  test('is edited over a direct link, which is handed back', async () => {
+    const app = await renderRelayedApp();
+    await app.openTab('Advanced');
+    await app.press('Edit settings');
+    await app.advanceTime(HANDOVER_DURATION_MS);
+
+    await app.openTab(/^Balance/);
+    await app.enterText('Balance start', '3.40');
+    await app.press('Save');
+    await app.press('Write to BMS');
+    await app.advanceTime(4000);
+    expectText('Setting saved');
+
+    await app.press('Back');
+    await app.advanceTime(HANDOVER_DURATION_MS);
+    expectText(/^The logger is connected to this BMS/);
+  });
+
+  test('can be connected directly when the logger is off', async () => {
+    const app = await renderRelayedApp();
+    await app.openTab('Dashboard');
+    await app.perform(app.logger.powerOff);
+    await app.advanceTime(HANDOVER_DURATION_MS);
+
+    await app.press('Connect directly');
+    await app.advanceTime(HANDOVER_DURATION_MS);
+
+    expectText('Connected');
+  });
+});
