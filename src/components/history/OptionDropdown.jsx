@@ -1,0 +1,104 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import { useTheme } from 'react-native-paper';
+import { MIN_TOUCH_SIZE, SPACING } from '../../config/theme/dimensions';
+import useThemedStyles from '../../hooks/useThemedStyles';
+import ThemedIcon from '../common/ThemedIcon';
+import ThemedText from '../common/ThemedText';
+
+const MAX_FONT_SCALE = 1.4;
+const MAX_LIST_HEIGHT = 400;
+const MIN_WIDTH = 138;
+const SELECTED_TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+/** A single choice among `options`, each `{ value, label, icon }`. `name` tells screen readers what is chosen. */
+export default function OptionDropdown({ name, options, value, onChange }) {
+  const { colors } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const selectedOption = options.find(option => option.value === value);
+
+  const renderOption = (option, isSelected) => (
+    <View style={styles.option}>
+      <ThemedText
+        variant={isSelected ? 'bodyStrong' : 'body'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.optionLabel}
+      >
+        {option.label}
+      </ThemedText>
+      {isSelected && <ThemedIcon name="check" color="primary" size={18} />}
+    </View>
+  );
+
+  return (
+    <Dropdown
+      accessibilityLabel={`${name}, ${selectedOption.label}`}
+      data={options}
+      labelField="label"
+      valueField="value"
+      value={value}
+      placeholder={selectedOption.label}
+      onChange={onChange}
+      maxHeight={MAX_LIST_HEIGHT}
+      activeColor={colors.surfaceVariant}
+      style={[
+        styles.field,
+        { flexBasis: MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+      ]}
+      containerStyle={styles.list}
+      placeholderStyle={styles.selectedText}
+      selectedTextStyle={styles.selectedText}
+      selectedTextProps={SELECTED_TEXT_PROPS}
+      renderItem={renderOption}
+      renderLeftIcon={() => (
+        <ThemedIcon
+          name={selectedOption.icon}
+          size={18}
+          style={styles.leftIcon}
+        />
+      )}
+      renderRightIcon={isOpen => (
+        <ThemedIcon
+          name={isOpen ? 'chevron-up' : 'chevron-down'}
+          style={styles.rightIcon}
+        />
+      )}
+    />
+  );
+}
+
+const createStyles = ({ colors, radii, textStyles }) =>
+  StyleSheet.create({
+    field: {
+      flexGrow: 1,
+      borderRadius: radii.control,
+      backgroundColor: colors.surface,
+    },
+    // Only the icons and the text receive touches, so they carry the field's padding.
+    selectedText: {
+      ...textStyles.bodyStrong,
+      fontSize: textStyles.bodyStrong.fontSize - 1,
+      paddingVertical: (MIN_TOUCH_SIZE - textStyles.bodyStrong.lineHeight) / 2,
+      color: colors.onSurface,
+    },
+    leftIcon: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+    rightIcon: { paddingRight: SPACING.sm },
+    list: {
+      overflow: 'hidden',
+      marginBottom: SPACING.xxl,
+      borderWidth: 1,
+      borderColor: colors.outlineVariant,
+      borderRadius: radii.control,
+      backgroundColor: colors.background,
+    },
+    option: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.xs,
+      minHeight: MIN_TOUCH_SIZE,
+      paddingHorizontal: SPACING.md,
+      paddingVertical: SPACING.xs,
+    },
+    optionLabel: { flex: 1 },
+  });

@@ -1,0 +1,82 @@
+import { Rect } from '@shopify/react-native-skia';
+import { memo } from 'react';
+import { getSeriesKey } from './chartData';
+import MinMaxBand from './MinMaxBand';
+import { getSeriesColor } from './seriesColors';
+import SeriesLine from './SeriesLine';
+
+const MIN_GAP_WIDTH = 2;
+const GAP_OPACITY = 0.14;
+const DIMMED_OPACITY = 0.2;
+const STROKE_WIDTHS = { emphasized: 2, normal: 1.25 };
+
+/** Draws the gaps, the band and the lines. The band covers the highlighted series, or else all of them. */
+function PlotLayers({
+  chart,
+  highlightedIndex,
+  theme,
+  points,
+  chartBounds,
+  xScale,
+  yScale,
+}) {
+  const emphasizedSeries =
+    chart.series.length === 1
+      ? chart.series[0]
+      : chart.series.find(({ index }) => index === highlightedIndex);
+  const otherSeries = chart.series.filter(
+    series => series !== emphasizedSeries,
+  );
+  const plotProps = { chart, xScale, yScale };
+
+  const renderLine = (series, strokeWidth, opacity) => (
+    <SeriesLine
+      key={getSeriesKey(series)}
+      series={series}
+      points={points[getSeriesKey(series)]}
+      color={getSeriesColor(theme, series.index)}
+      strokeWidth={strokeWidth}
+      opacity={opacity}
+      {...plotProps}
+    />
+  );
+
+  return (
+    <>
+      {chart.gaps.map(({ fromTs, toTs }) => (
+        <Rect
+          key={toTs}
+          x={xScale(fromTs)}
+          y={chartBounds.top}
+          width={Math.max(MIN_GAP_WIDTH, xScale(toTs) - xScale(fromTs))}
+          height={chartBounds.bottom - chartBounds.top}
+          color={theme.colors.onSurfaceVariant}
+          opacity={GAP_OPACITY}
+        />
+      ))}
+      {chart.bucketMs > 1 && (
+        <MinMaxBand
+          seriesList={emphasizedSeries ? [emphasizedSeries] : chart.series}
+          color={
+            emphasizedSeries
+              ? getSeriesColor(theme, emphasizedSeries.index)
+              : theme.colors.onSurfaceVariant
+          }
+          {...plotProps}
+        />
+      )}
+      {otherSeries.map(series =>
+        renderLine(
+          series,
+          STROKE_WIDTHS.normal,
+          emphasizedSeries ? DIMMED_OPACITY : 1,
+        ),
+      )}
+      {emphasizedSeries &&
+        renderLine(emphasizedSeries, STROKE_WIDTHS.emphasized, 1)}
+    </>
+  );
+}
+
+// CartesianChart renders its children in each frame of a gesture.
+export default memo(PlotLayers);
