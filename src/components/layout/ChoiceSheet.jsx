@@ -1,5 +1,4 @@
-import RadioRow from '../common/RadioRow';
-import RowGroup from '../common/RowGroup';
+import RadioList from '../common/RadioList';
 import BottomSheet from './BottomSheet';
 
 /** Offers `options`, each `{ value, label, description?, icon? }`. `notice` stands above them. Other props go to BottomSheet. */
@@ -13,16 +12,7 @@ export default function ChoiceSheet({
   return (
     <BottomSheet {...sheetProps}>
       {notice}
-      <RowGroup role="radiogroup">
-        {options.map(({ value: optionValue, ...rowProps }) => (
-          <RadioRow
-            key={String(optionValue)}
-            isSelected={optionValue === value}
-            onPress={() => onSelect(optionValue)}
-            {...rowProps}
-          />
-        ))}
-      </RowGroup>
+      <RadioList options={options} value={value} onSelect={onSelect} />
     </BottomSheet>
   );
 }

@@ -39,7 +39,13 @@ export function openCardArchive(card, logId) {
 
   return {
     getNewestSequence: () => newestSequence,
-    readOldestSequence: () => (sectorCount === 0 ? null : readFirstSequence(0)),
+
+    /** Accesses the card even while the archive is empty, so that a status reveals its removal. */
+    readOldestSequence: () =>
+      card.getFileSize(fileName) === 0 || sectorCount === 0
+        ? null
+        : readFirstSequence(0),
+
     getUsedByteCount: () => sectorCount * SECTOR_LENGTH,
     getTotalByteCount: () => QUOTA_BYTE_COUNT,
     isFull: () => sectorCount * SECTOR_LENGTH >= QUOTA_BYTE_COUNT,

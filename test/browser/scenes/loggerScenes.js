@@ -68,6 +68,8 @@ export const SCENES = [
       devices: [{ name: 'E-bike', protocol: 'JK02_24S' }, LOGGER_DEVICE],
       isDemo: true,
     },
+    prepare: ({ logger }) =>
+      logger.restart({ recordCount: 30, isTimeSet: false }),
     async run(driver) {
       const { t, tap, capture, waitForText } = driver;
       await openLogger(driver);
@@ -76,6 +78,29 @@ export const SCENES = [
       await tap(t('logger.sync.start'));
       await waitForText(t('logger.prompts.battery.message'));
       await capture('logger-unknown-battery');
+      await tap('E-bike', 'radio');
+      await waitForText(t('logger.summary.outcomes.complete'));
+      await capture('logger-estimated');
+    },
+  },
+  {
+    name: 'logger-first-contact',
+    seed: {
+      devices: [{ ...HOUSE, bleId: 'uuid', autoConnect: false }, LOGGER_DEVICE],
+    },
+    prepare: ({ logger }) => logger.powerOff(),
+    async run(driver) {
+      const { t, tap, capture, waitForText } = driver;
+      await openLogger(driver);
+      await waitForText(t('logger.unreachable.title'));
+      await capture('logger-never-reached');
+      await callLogger(driver, 'restart');
+      await tap(t('common.retry'));
+      await tap(t('logger.recording.linkMode'));
+      await callLogger(driver, 'pressButton');
+      await tap(t('logger.linkModes.ble.description'), 'radio');
+      await waitForText(t('logger.prompts.bms.message'));
+      await capture('logger-bms-choice');
     },
   },
   {
