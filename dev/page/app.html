@@ -27,6 +27,10 @@
         outline: none;
         min-width: 0;
       }
+      /* Metro gives the sortable rows their native shadow, whose animated colour the web ignores. */
+      div:has([data-testid^='drag-handle']) {
+        box-shadow: none !important;
+      }
     </style>
   </head>
   <body>

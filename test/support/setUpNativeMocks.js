@@ -3,6 +3,5 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Reanimated listens to a ScrollView's node, which React Native's mock leaves undefined.
-require('react-native').ScrollView.prototype.getScrollableNode = () =>
-  new EventTarget();
+// Reanimated needs a ScrollView's native tag, which React Native's mock leaves undefined.
+require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
