@@ -7,7 +7,8 @@ import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 
 const MAX_FONT_SCALE = 1.4;
-const MAX_LIST_HEIGHT = 400;
+// Half a row shows that the list scrolls.
+const MAX_LIST_HEIGHT = 8.6 * MIN_TOUCH_SIZE;
 const MIN_WIDTH = 138;
 const SELECTED_TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE };
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import useMeasuredWidth from '../../hooks/useMeasuredWidth';
 import { transformRange } from '../../utils/zoomRange';
 
@@ -48,11 +48,9 @@ export default function PlotFrame({
         )
       }
       onLayout={handleLayout}
-      style={[styles.frame, { height }]}
+      style={{ height }}
     >
       {width > 0 && children(width)}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ frame: { justifyContent: 'center' } });

@@ -6,11 +6,24 @@ import { getSeriesColor } from './seriesColors';
 import SeriesLine from './SeriesLine';
 
 const MIN_GAP_WIDTH = 2;
+const MAX_BAND_COUNT = 5;
 const GAP_OPACITY = 0.14;
 const DIMMED_OPACITY = 0.2;
 const STROKE_WIDTHS = { emphasized: 2, normal: 1.25 };
 
-/** Draws the gaps, the band and the lines. The band covers the highlighted series, or else all of them. */
+/** Each series has a band of its own, except that many series share one around them all. */
+function listBands(chart, emphasizedSeries, theme) {
+  const seriesList = emphasizedSeries ? [emphasizedSeries] : chart.series;
+  if (seriesList.length > MAX_BAND_COUNT) {
+    return [{ seriesList, color: theme.colors.onSurfaceVariant }];
+  }
+  return seriesList.map(series => ({
+    seriesList: [series],
+    color: getSeriesColor(theme, series.index),
+  }));
+}
+
+/** Draws the gaps, the min–max bands and the lines. */
 function PlotLayers({
   chart,
   highlightedIndex,
@@ -54,17 +67,10 @@ function PlotLayers({
           opacity={GAP_OPACITY}
         />
       ))}
-      {chart.bucketMs > 1 && (
-        <MinMaxBand
-          seriesList={emphasizedSeries ? [emphasizedSeries] : chart.series}
-          color={
-            emphasizedSeries
-              ? getSeriesColor(theme, emphasizedSeries.index)
-              : theme.colors.onSurfaceVariant
-          }
-          {...plotProps}
-        />
-      )}
+      {chart.bucketMs > 1 &&
+        listBands(chart, emphasizedSeries, theme).map(band => (
+          <MinMaxBand key={band.color} {...band} {...plotProps} />
+        ))}
       {otherSeries.map(series =>
         renderLine(
           series,
