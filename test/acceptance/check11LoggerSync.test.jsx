@@ -128,6 +128,29 @@ describe('the Logger screen', () => {
     ).toBeOnTheScreen();
   });
 
+  test('says when a change did not reach the logger', async () => {
+    const app = await renderLoggerApp({ history });
+    await app.press(/^Record every/);
+    await app.perform(app.logger.powerOff);
+
+    await app.press('10 s', 'radio');
+    await app.advanceTime(1000);
+
+    expectText('The logger didn’t confirm the change');
+  });
+
+  test('warns about unsynced records before it erases them', async () => {
+    const app = await renderLoggerApp({ history });
+    app.logger.pressButton();
+    await app.press('Erase the logger’s records');
+    expectText('20 records aren’t synced yet and will be lost.');
+
+    await app.press('Erase');
+    await app.advanceTime(1000);
+
+    expectText('0 new records');
+  });
+
   test('sets up a new logger', async () => {
     const app = await renderLoggerApp({ config: null, history: null });
 

@@ -6,10 +6,9 @@ import RelayNotice from './RelayNotice';
 /** The banners for the problems in a LoggerState. SyncSummary reports a failed sync. */
 export default function LoggerNotices({ state, onRetry }) {
   const { t } = useTranslation();
-  const { linkState, status, errorCode, summary } = state;
+  const { linkState, status, errorCode } = state;
   const errorKeys = [
     errorCode === 'storageFailed' && 'common.saveFailed',
-    errorCode !== null && summary === null && 'logger.errors.setupFailed',
     status?.hasWriteError && 'logger.errors.writeFailed',
   ].filter(Boolean);
 

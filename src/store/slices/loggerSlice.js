@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { createServiceThunk } from '../createServiceThunk';
+import { showToast } from './toastSlice';
 
 const loggerSlice = createSlice({
   name: 'logger',
@@ -25,11 +26,32 @@ export function subscribeToServices({ loggerService }, dispatch) {
 
 const createLoggerThunk = name => createServiceThunk('loggerService', name);
 
+/** Reports the result in a toast, which is visible at any scroll position. A cancelled setup shows none. */
+const createSetupThunk =
+  (methodName, successTitleKey) =>
+  (loggerId, changes) =>
+  async (dispatch, getState, { loggerService }) => {
+    if (await loggerService[methodName](loggerId, changes)) {
+      dispatch(showToast({ tone: 'success', titleKey: successTitleKey }));
+    } else if (selectLoggerState(getState(), loggerId)?.errorCode) {
+      dispatch(
+        showToast({
+          tone: 'error',
+          titleKey: 'logger.errors.setupFailed.title',
+          messageKey: 'logger.errors.setupFailed.message',
+        }),
+      );
+    }
+  };
+
 export const watchLogger = createLoggerThunk('watchLogger');
 export const reconnectLogger = createLoggerThunk('reconnectLogger');
 export const syncLogger = createLoggerThunk('syncLogger');
-export const configureLogger = createLoggerThunk('configureLogger');
-export const eraseLog = createLoggerThunk('eraseLog');
+export const configureLogger = createSetupThunk(
+  'configureLogger',
+  'logger.toasts.configured',
+);
+export const eraseLog = createSetupThunk('eraseLog', 'logger.toasts.erased');
 export const answerPrompt = createLoggerThunk('answerPrompt');
 export const cancelOperation = createLoggerThunk('cancelOperation');
 export const releaseBmsForScan = createLoggerThunk('releaseBmsForScan');
