@@ -1,3 +1,81 @@
-export default function EventsScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import SkeletonBlocks from '../../components/common/SkeletonBlocks';
+import StateMessage from '../../components/common/StateMessage';
+import EventTimeline from '../../components/events/EventTimeline';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import { getHistoryParameters } from '../../config/eventDetails';
+import useCurrentTime from '../../hooks/useCurrentTime';
+import useDevices from '../../hooks/useDevices';
+import usePlatform from '../../hooks/usePlatform';
+import useTimeline from '../../hooks/useTimeline';
+import { MINUTE_MS } from '../../utils/timing';
+
+const SKELETON_HEIGHTS = [132, 132, 132];
+
+export default function EventsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const { deviceId } = route.params;
+  const device = useDevices().devices.find(({ id }) => id === deviceId);
+  const { entries, hasFailed, reloadTimeline, loadNextPage } =
+    useTimeline(deviceId);
+  const nowTs = useCurrentTime(MINUTE_MS);
+
+  const openHistory = params =>
+    navigation.popTo('Tabs', { screen: 'History', params });
+
+  function renderContent() {
+    if (hasFailed) {
+      return (
+        <StateMessage
+          isError
+          icon="database-alert-outline"
+          title={t('events.error.title')}
+          message={t('events.error.message')}
+          action={{ label: t('common.retry'), onPress: reloadTimeline }}
+        />
+      );
+    }
+    if (entries === null) {
+      return <SkeletonBlocks heights={SKELETON_HEIGHTS} />;
+    }
+    if (entries.length === 0) {
+      const hasAlarms = device?.protocol !== 'JK04';
+      return (
+        <StateMessage
+          icon="bell-check-outline"
+          title={t('events.empty.title')}
+          message={t(
+            hasAlarms ? 'events.empty.message' : 'events.empty.unsupported',
+          )}
+          action={{
+            label: t('events.empty.action'),
+            variant: 'tonal',
+            onPress: () => openHistory(),
+          }}
+        />
+      );
+    }
+    return (
+      <EventTimeline
+        entries={entries}
+        nowTs={nowTs}
+        onSelect={entry =>
+          openHistory(getHistoryParameters(entry, clock.now()))
+        }
+        onEndReached={loadNextPage}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={t('events.title')}
+      subtitle={device?.name}
+      onBack={navigation.goBack}
+      isScrollable={!entries?.length}
+    >
+      {renderContent()}
+    </ScreenLayout>
+  );
 }
