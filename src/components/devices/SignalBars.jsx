@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { MIN_RSSI_BY_LEVEL } from '../../config/linkQuality';
 
 const BARS = [
-  { height: 6, minRssi: -Infinity },
-  { height: 11, minRssi: -82 },
-  { height: 16, minRssi: -68 },
+  { height: 6, minRssi: MIN_RSSI_BY_LEVEL.weak },
+  { height: 11, minRssi: MIN_RSSI_BY_LEVEL.fair },
+  { height: 16, minRssi: MIN_RSSI_BY_LEVEL.strong },
 ];
 
 /** A decorative picture of `rssi` (dBm). */
