@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import useBanks from '../../hooks/useBanks';
 import useDevices from '../../hooks/useDevices';
 import { getDeviceLabel } from '../../utils/deviceLabel';
 import ActionButton from '../common/ActionButton';
 import ConnectionButton from '../connection/ConnectionButton';
 import ChoiceSheet from '../layout/ChoiceSheet';
 
-export default function DeviceSwitcherSheet({ onManageDevices, onDismiss }) {
+export default function DeviceSwitcherSheet({ onNavigate, onDismiss }) {
   const { t } = useTranslation();
   const { devices, activeDeviceId, selectDevice } = useDevices();
+  const { selectedBank } = useBanks();
   const options = devices
     .filter(({ kind }) => kind !== 'logger')
     .map(device => ({
@@ -31,10 +33,17 @@ export default function DeviceSwitcherSheet({ onManageDevices, onDismiss }) {
       onDismiss={onDismiss}
       footer={
         <>
+          {selectedBank && (
+            <ActionButton
+              icon="car-battery"
+              label={t('banks.showBank', { name: selectedBank.name })}
+              onPress={() => onNavigate('Banks')}
+            />
+          )}
           <ActionButton
             variant="tonal"
             label={t('dashboard.switcher.manage')}
-            onPress={onManageDevices}
+            onPress={() => onNavigate('Devices')}
           />
           <ConnectionButton deviceId={activeDeviceId} variant="text" />
         </>

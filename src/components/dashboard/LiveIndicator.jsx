@@ -6,12 +6,8 @@ import useFormatter from '../../hooks/useFormatter';
 import useLiveValue from '../../hooks/useLiveValue';
 import { MINUTE_MS, SECOND_MS } from '../../utils/timing';
 import BatteryIndicator from '../indicators/BatteryIndicator';
+import { DIRECTION_ICONS } from '../indicators/directionIcons';
 import IndicatorReadout from '../indicators/IndicatorReadout';
-
-const DIRECTION_ICONS = {
-  charging: 'lightning-bolt',
-  discharging: 'arrow-down-bold',
-};
 
 function selectIndicatorValues({ snapshot, status }) {
   if (snapshot === null) {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmationSheet from '../layout/ConfirmationSheet';
 
-/** Asks before the screen is left while `hasEdits` is true. */
-export default function UnsavedEditsGuard({ hasEdits }) {
+/** Asks before the screen is left while `hasEdits` is true. `message` replaces the text about BMS settings. */
+export default function UnsavedEditsGuard({ hasEdits, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -20,7 +20,7 @@ export default function UnsavedEditsGuard({ hasEdits }) {
       <ConfirmationSheet
         isDestructive
         title={t('settings.unsaved.title')}
-        message={t('settings.unsaved.message')}
+        message={message ?? t('settings.unsaved.message')}
         confirmLabel={t('settings.unsaved.confirm')}
         cancelLabel={t('settings.unsaved.cancel')}
         onConfirm={leaveScreen}

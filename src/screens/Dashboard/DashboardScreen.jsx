@@ -40,9 +40,9 @@ export default function DashboardScreen({ navigation }) {
     [navigation],
   );
 
-  function openDevices() {
+  function leaveSwitcher(routeName) {
     setIsSwitcherOpen(false);
-    navigation.navigate('Devices');
+    navigation.navigate(routeName);
   }
 
   return (
@@ -93,7 +93,7 @@ export default function DashboardScreen({ navigation }) {
       </ScrollView>
       {isSwitcherOpen && (
         <DeviceSwitcherSheet
-          onManageDevices={openDevices}
+          onNavigate={leaveSwitcher}
           onDismiss={() => setIsSwitcherOpen(false)}
         />
       )}
