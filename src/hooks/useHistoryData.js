@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer } from 'react';
 import { useDispatch } from 'react-redux';
 import {
@@ -11,7 +10,11 @@ import {
   selectHistoryRevision,
   selectOverview,
 } from '../store/slices/historySlice';
+import { floorTs } from '../utils/timeRange';
+import { MINUTE_MS } from '../utils/timing';
+import useCurrentTime from './useCurrentTime';
 import useFocusedSelector from './useFocusedSelector';
+import useIsScreenVisible from './useIsScreenVisible';
 import usePlatform from './usePlatform';
 import useThrottledValue from './useThrottledValue';
 
@@ -24,7 +27,7 @@ const MIN_RELOAD_INTERVAL_MS = 3000;
 export default function useHistoryData(deviceId, selection, zoomRange) {
   const dispatch = useDispatch();
   const { clock } = usePlatform();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const overview = useFocusedSelector(state => selectOverview(state, deviceId));
   const detail = useFocusedSelector(state => selectDetail(state, deviceId));
   const hasFailed = useFocusedSelector(state =>
@@ -34,24 +37,35 @@ export default function useHistoryData(deviceId, selection, zoomRange) {
     useFocusedSelector(state => selectHistoryRevision(state, deviceId)),
     MIN_RELOAD_INTERVAL_MS,
   );
+  // Without new points the range still moves, and a session in progress still ends.
+  const minuteTs = floorTs(useCurrentTime(MINUTE_MS), MINUTE_MS);
   const [retryCount, retry] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
-    if (isFocused) {
+    if (isVisible) {
       dispatch(loadOverview({ deviceId, selection, nowTs: clock.now() }));
     }
-  }, [clock, deviceId, dispatch, isFocused, retryCount, revision, selection]);
+  }, [
+    clock,
+    deviceId,
+    dispatch,
+    isVisible,
+    minuteTs,
+    retryCount,
+    revision,
+    selection,
+  ]);
 
   useEffect(() => {
     if (zoomRange === null) {
       dispatch(discardDetail(deviceId));
-    } else if (isFocused) {
+    } else if (isVisible) {
       dispatch(loadDetail({ deviceId, selection, zoomRange }));
     }
   }, [
     deviceId,
     dispatch,
-    isFocused,
+    isVisible,
     retryCount,
     revision,
     selection,

@@ -1,16 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import useIsScreenVisible from './useIsScreenVisible';
 import usePlatform from './usePlatform';
 
 /** Follows `value` at most once in `intervalMs`, and only while the screen is visible. */
 export default function useThrottledValue(value, intervalMs) {
   const { clock } = usePlatform();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const [throttledValue, setThrottledValue] = useState(value);
   const lastUpdateTsRef = useRef(-Infinity);
 
   useEffect(() => {
-    if (!isFocused || value === throttledValue) {
+    if (!isVisible || value === throttledValue) {
       return undefined;
     }
     // The phone's clock can move backwards.
@@ -20,7 +20,7 @@ export default function useThrottledValue(value, intervalMs) {
       setThrottledValue(value);
     }, Math.max(0, intervalMs - elapsedMs));
     return () => clock.clearTimeout(timerId);
-  }, [clock, intervalMs, isFocused, throttledValue, value]);
+  }, [clock, intervalMs, isVisible, throttledValue, value]);
 
   return throttledValue;
 }

@@ -75,6 +75,14 @@ test('a screen reader pans by half of the range', async () => {
   expect(getChartLabel()).toMatch(/Yesterday, 0?0:00 to Today, 0?0:00/);
 });
 
+test('a pan against the newest time does not start a zoom', async () => {
+  const app = await renderChart({ points: createRecentPoints(30) });
+
+  await app.panChart(-40);
+
+  expect(screen.queryByText('Reset zoom')).toBeNull();
+});
+
 test('reset zoom restores the range', async () => {
   const app = await renderChart({ points: createRecentPoints(24) });
   const initialLabel = getChartLabel();
@@ -171,6 +179,15 @@ describe('while connected', () => {
 
     await app.openTab('History');
     expect(getChartLabel()).toContain('to Today, 12:01');
+  });
+
+  test('the chart does not follow while the app is in the background', async () => {
+    const app = await renderLiveChart();
+    await app.perform(() => app.platformAdapters.appState.setForeground(false));
+
+    await recordForOneMinute(app);
+
+    expect(getChartLabel()).toContain('to Today, 12:00');
   });
 
   test('a failed write shows a toast', async () => {

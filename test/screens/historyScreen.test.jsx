@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import HistoryScreen from '../../src/screens/History/HistoryScreen';
-import { DAY_MS, HOUR_MS } from '../../src/utils/timing';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/timing';
 import { createPoints } from '../support/historyFixture';
 import {
   createRecentPoints,
@@ -138,6 +138,18 @@ describe('energy', () => {
       screen.getByRole('button', {
         name: 'Charge, In progress, 11:00 · 1 h, +500 Wh, 10.0 Ah, 50.0–50.0 V · peak 10.0 A',
       }),
+    ).toBeVisible();
+  });
+
+  test('a session stops being in progress when no further point arrives', async () => {
+    const app = await renderHistory({
+      points: createRecentPoints(1, { currentA: 10, intervalS: 60 }),
+    });
+
+    await app.advanceTime(5 * MINUTE_MS);
+
+    expect(
+      screen.getByRole('button', { name: /^Charge, 11:00/ }),
     ).toBeVisible();
   });
 

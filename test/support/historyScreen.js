@@ -126,6 +126,13 @@ export async function renderHistory({
         'historyPan',
         createEvents({ x: 150 }, { x: 150 + distance }),
       ),
-    tapChart: position => performGesture('historyTap', [position]),
+    tapChart: position =>
+      performGesture(
+        'historyTap',
+        [State.BEGAN, State.ACTIVE, State.END].map(state => ({
+          state,
+          ...position,
+        })),
+      ),
   };
 }

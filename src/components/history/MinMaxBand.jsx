@@ -6,7 +6,7 @@ const OUTLINE_PAINT = {
   style: 'stroke',
   strokeWidth: 1,
   strokeJoin: 'round',
-  opacity: 0.5,
+  opacity: 0.65,
 };
 
 /** The area between the extremes of `seriesList`. Its outline keeps a spike of one entry visible. */

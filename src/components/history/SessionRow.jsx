@@ -15,7 +15,7 @@ const SESSION_TYPES = {
 };
 
 /** Below this window width, divided by the font scale, the text needs the icon's room. */
-const MIN_WIDTH_WITH_ICON = 300;
+const MIN_WIDTH_WITH_ICON = 340;
 
 /** One session. `isFirst` and `isLast` round the corners of its day's card. */
 export default function SessionRow({ session, isFirst, isLast, onPress }) {

@@ -47,7 +47,7 @@ export default function TimeSeriesPlot({
   const axisStyle = useAxisStyle();
   const { tempUnit } = axisStyle.formatter;
   const [plotBounds, setPlotBounds] = useState(INITIAL_PLOT_BOUNDS);
-  const scalesRef = useRef(null);
+  const yScaleRef = useRef(null);
 
   const convertValue = useCallback(
     value => convertToAxisValue(metric, value, tempUnit),
@@ -86,17 +86,19 @@ export default function TimeSeriesPlot({
   const clearEntry = useCallback(() => onSelectEntry(null), [onSelectEntry]);
   const selectEntry = useCallback(
     position => {
-      const { xScale, yScale } = scalesRef.current;
+      // The x scale that onScaleChange reports keeps the transform of the last gesture.
+      const { left, right } = plotBounds;
+      const widthPerMs = (right - left) / (range.toTs - range.fromTs);
       onSelectEntry(
         findEntryAtPosition(chart, range, {
           position,
           seriesIndex: highlightedIndex,
-          getX: xScale,
-          getY: value => yScale(convertValue(value)),
+          getX: ts => left + (ts - range.fromTs) * widthPerMs,
+          getY: value => yScaleRef.current(convertValue(value)),
         }),
       );
     },
-    [chart, convertValue, highlightedIndex, onSelectEntry, range],
+    [chart, convertValue, highlightedIndex, onSelectEntry, plotBounds, range],
   );
   const { gestures, transformState } = useChartGestures({
     range,
@@ -129,8 +131,8 @@ export default function TimeSeriesPlot({
       customGestures={gestures}
       gestureHandlerConfig={SCROLLABLE_GESTURE_CONFIG}
       onChartBoundsChange={setPlotBounds}
-      onScaleChange={(xScale, yScale) => {
-        scalesRef.current = { xScale, yScale };
+      onScaleChange={(_, yScale) => {
+        yScaleRef.current = yScale;
       }}
       renderOutside={renderCrosshair}
     >

@@ -1,7 +1,7 @@
 import { createTimeTicks } from './axisTicks';
 
 /** The width that each character of a time label reserves, including the space between labels. */
-const LABEL_WIDTH_PER_CHARACTER = 11;
+const LABEL_WIDTH_PER_CHARACTER = 10.8;
 const VALUE_AXIS_WIDTH = 36;
 const WIDEST_TIME_TS = new Date(2001, 0, 1, 22).getTime();
 

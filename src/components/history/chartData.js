@@ -76,14 +76,18 @@ const findIndexRange = ({ timestamps }, { fromTs, toTs }) => [
   bisectLeft(timestamps, toTs),
 ];
 
-/** Returns the extremes of the entries in `range` and of their two neighbours, whose lines enter it. */
+/**
+ * Returns the extremes of the entries in `range` and of their two neighbours, whose lines enter it.
+ * If none of them has a value, it returns those of the whole chart.
+ */
 export function getValueExtent(chart, range) {
   const [startIndex, endIndex] = findIndexRange(chart, range);
   const sliceValues = values =>
     values.slice(Math.max(0, startIndex - 1), endIndex + 1);
+  const { min, max } = createEnvelope(chart, chart.series);
   return {
-    min: findMin(chart.series, ({ min }) => findMin(sliceValues(min))),
-    max: findMax(chart.series, ({ max }) => findMax(sliceValues(max))),
+    min: findMin(sliceValues(min)) ?? findMin(min),
+    max: findMax(sliceValues(max)) ?? findMax(max),
   };
 }
 

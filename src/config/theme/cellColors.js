@@ -1,16 +1,16 @@
 /**
- * The line colour of each cell, as one hue in two shades. Each entry is far from all earlier ones,
- * so a pack with few cells gets the most distinct colours.
+ * The line colour of each cell, as one hue in two shades. The most distinct colours come
+ * first, for packs with few cells.
  */
 const CELL_COLORS = [
-  { light: '#6A78FF', dark: '#D4CFFF' },
+  { light: '#003FBF', dark: '#6173FF' },
   { light: '#007A14', dark: '#38C244' },
   { light: '#A00008', dark: '#ED4033' },
   { light: '#860097', dark: '#C44ED3' },
   { light: '#A38200', dark: '#FFCF28' },
   { light: '#005274', dark: '#008BBF' },
   { light: '#009792', dark: '#00EDE6' },
-  { light: '#003FBF', dark: '#6173FF' },
+  { light: '#6A78FF', dark: '#D4CFFF' },
   { light: '#C40097', dark: '#FF74D7' },
   { light: '#599600', dark: '#A4E84B' },
   { light: '#E6243C', dark: '#FFA7A0' },

@@ -84,10 +84,26 @@ export const SCENES = [
       const [device] = services.deviceService.getDevices();
       await services.deviceService.deleteDevice(device.id, { keepHistory: true });
     }`,
-    async run({ t, page, capture, waitForText }) {
+    async run({ t, page, tap, capture, waitForText }) {
       await page.getByRole('button', { name: /^House, / }).tap();
       await waitForText(t('history.chart.summary.mean'));
       await capture('history-kept');
+
+      await page.evaluate(() => {
+        const { fileSystem } = window.preview.platformAdapters;
+        fileSystem.appendFile = () => new Promise(() => {});
+      });
+      await tap(t('history.export.action'));
+      await capture('history-exporting');
+      await tap(t('common.cancel'));
+
+      await page.evaluate(() => {
+        const { database } = window.preview.platformAdapters;
+        database.executeSql = () => Promise.reject(new Error('disk I/O error'));
+      });
+      await tap(t('history.sources.phone'), 'radio');
+      await waitForText(t('history.loadFailed.title'));
+      await capture('history-error');
     },
   },
 ];

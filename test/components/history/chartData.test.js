@@ -56,6 +56,15 @@ test('the value extent includes a spike that the mean hides', () => {
   expect(getValueExtent(CHART, RANGE)).toEqual({ min: 10, max: 90 });
 });
 
+test('a range without values has the value extent of the whole chart', () => {
+  const chart = { ...CHART, series: [createSeries(0, [10, 20, null, null])] };
+
+  expect(getValueExtent(chart, { fromTs: 50, toTs: 101 })).toEqual({
+    min: 10,
+    max: 20,
+  });
+});
+
 test('a tap beside a spike selects the spike', () => {
   expect(tapChart({ x: 9, y: 15 })).toMatchObject({
     ts: 4,
