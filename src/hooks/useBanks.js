@@ -3,7 +3,6 @@ import { canJoinBank } from '../config/banks';
 import {
   connectBank,
   disconnectBank,
-  retryBankPacks,
   selectBanks,
   selectSelectedBank,
 } from '../store/slices/banksSlice';
@@ -11,7 +10,7 @@ import { getDeviceLabel } from '../utils/deviceLabel';
 import useBoundActions from './useBoundActions';
 import useDevices from './useDevices';
 
-const ACTIONS = { connectBank, disconnectBank, retryBankPacks };
+const ACTIONS = { connectBank, disconnectBank };
 
 /** The saved banks and their actions. A pack is a Device with its `label`. */
 export default function useBanks() {

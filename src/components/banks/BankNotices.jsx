@@ -24,7 +24,7 @@ export default function BankNotices({
   );
   const retryAction = isConnecting
     ? undefined
-    : { label: t('connection.actions.tryNow'), onPress: () => onRetry() };
+    : { label: t('connection.actions.tryNow'), onPress: onRetry };
   return (
     <>
       {bluetoothProblem && (

@@ -22,7 +22,6 @@ export default function BanksScreen({ navigation }) {
     getPacks,
     connectBank,
     disconnectBank,
-    retryBankPacks,
   } = useBanks();
   const otherBanks = banks.filter(bank => bank !== selectedBank);
   const openEditor = bankId => navigation.navigate('BankEditor', { bankId });
@@ -61,7 +60,7 @@ export default function BanksScreen({ navigation }) {
             name={selectedBank.name}
             packs={getPacks(selectedBank)}
             onEdit={() => openEditor(selectedBank.id)}
-            onRetry={retryBankPacks}
+            onRetry={() => connectBank(selectedBank.id)}
             onOpenPack={openDashboard}
           />
           <ActionButton

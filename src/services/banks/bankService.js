@@ -26,6 +26,7 @@ export function createBankService({
   });
   let banks = [];
   let selectedBank = null;
+  let isStopped = false;
   let subscriptions = [];
 
   /** A `bankId` that does not exist clears the selection. */
@@ -51,17 +52,19 @@ export function createBankService({
     }
   }
 
-  /** Shows at most one permission prompt, then retries each pack that is not connected. */
-  async function connectPacks() {
-    try {
-      await bluetoothService.ensureAccess({ shouldPrompt: true });
-    } catch {
-      // The status of each pack reports the problem.
-      return;
+  /** Shows one permission prompt for all packs. If access is denied, the status of each pack reports it. */
+  const requestAccess = () =>
+    bluetoothService.ensureAccess({ shouldPrompt: true }).catch(() => {});
+
+  /** Selects a bank and connects those of its packs that are not connected. */
+  async function selectBank(bankId) {
+    await requestAccess();
+    if (!isStopped) {
+      publishSelection(bankId);
+      selectedBank?.deviceIds.forEach(deviceId =>
+        connectionService.connect(deviceId, { shouldPrompt: false }),
+      );
     }
-    selectedBank?.deviceIds.forEach(deviceId =>
-      connectionService.connect(deviceId, { shouldPrompt: false }),
-    );
   }
 
   /** Triggers have already updated the tables. If the reload fails, the screens still skip the deleted device. */
@@ -74,7 +77,7 @@ export function createBankService({
     getBanks: () => banks,
     getSelectedBankId: () => selectedBank?.id ?? null,
     getFindings: monitor.getFindings,
-    connectPacks,
+    selectBank,
 
     /** Creates a Bank, or replaces the one with `id`. Resolves with the id. */
     saveBank: ({ id = createUuid(), name, deviceIds }) =>
@@ -91,16 +94,12 @@ export function createBankService({
         await reloadBanks();
       }),
 
-    async selectBank(id) {
-      publishSelection(id);
-      await connectPacks();
-    },
-
     deselectBank: () => publishSelection(null),
 
     load: () => enqueueTask(reloadBanks),
 
     start() {
+      isStopped = false;
       subscriptions = [
         deviceService.on('deviceDeleted', handleDeviceDeletion),
         connectionService.on('snapshot', monitor.handleDeviceUpdate),
@@ -109,6 +108,7 @@ export function createBankService({
     },
 
     stop() {
+      isStopped = true;
       subscriptions.forEach(unsubscribe => unsubscribe());
       selectedBank = null;
       monitor.setPacks([]);

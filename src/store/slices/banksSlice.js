@@ -38,7 +38,6 @@ export const saveBank = createBankThunk('saveBank');
 export const deleteBank = createBankThunk('deleteBank');
 export const connectBank = createBankThunk('selectBank');
 export const disconnectBank = createBankThunk('deselectBank');
-export const retryBankPacks = createBankThunk('connectPacks');
 
 export const selectBanks = state => state.banks.items;
 export const selectBankFindings = state => state.banks.findings;
