@@ -124,3 +124,14 @@ test('a vertical drag over the chart scrolls the screen and keeps the range', as
     0,
   );
 });
+
+test('a tap on an energy bar selects its day', async () => {
+  const bars = page.getByRole('slider', { name: 'Daily energy' });
+
+  await bars.tap({ position: { x: 60, y: 60 } });
+
+  const selectedBars = bars.and(page.locator('[aria-valuetext^="Yesterday"]'));
+  expect(await selectedBars.getAttribute('aria-valuetext')).toContain(
+    'Charged',
+  );
+});

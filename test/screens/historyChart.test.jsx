@@ -190,6 +190,20 @@ describe('while connected', () => {
     expect(getChartLabel()).toContain('to Today, 12:00');
   });
 
+  test('20 s out of range leaves a shaded gap and no zero', async () => {
+    const app = await renderHistory({ isInRange: true });
+    await app.advanceTime(30 * SECOND_MS);
+    await app.perform(() => app.faults.setInRange(false));
+    await app.advanceTime(20 * SECOND_MS);
+    await app.perform(() => app.faults.setInRange(true));
+
+    await recordForOneMinute(app);
+    await app.layOutChart();
+
+    expect(listChartNodes('skRect')).toHaveLength(1);
+    expect(getChartLabel()).toMatch(/Lowest 5\d\.\d\d/);
+  });
+
   test('a failed write shows a toast', async () => {
     const app = await renderLiveChart();
     app.platformAdapters.database.executeBatch = () =>
