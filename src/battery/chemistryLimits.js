@@ -21,9 +21,9 @@ const CHEMISTRY_LIMITS = {
   lto: {
     overcharge: 2.8,
     overdischarge: 1.8,
-    coldCharge: -30,
+    coldCharge: -20,
     hotCharge: 60,
-    coldDischarge: -30,
+    coldDischarge: -20,
     hotDischarge: 60,
   },
 };
@@ -72,6 +72,16 @@ export function suggestChemistry({ values, cellV }) {
   return sortedV.length === 0
     ? null
     : classifyVoltage(sortedV[Math.floor(sortedV.length / 2)], CELL_BOUNDARIES);
+}
+
+/**
+ * As `suggestChemistry`, but null if `values` and `cellV` point to different chemistries.
+ * A BMS with the wrong preset would otherwise suggest the chemistry that hides its unsafe limits.
+ */
+export function suggestConsistentChemistry({ values, cellV }) {
+  const suggestion = suggestChemistry({ values, cellV });
+  const cellSuggestion = suggestChemistry({ values: null, cellV });
+  return (cellSuggestion ?? suggestion) === suggestion ? suggestion : null;
 }
 
 /**

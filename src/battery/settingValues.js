@@ -22,6 +22,13 @@ export function diffSettings(oldValues, newValues) {
     .map(key => ({ key, oldValue: oldValues[key], newValue: newValues[key] }));
 }
 
+/** Tells whether both sets have the same settings with the same values. */
+export function areValueSetsEqual(firstValues, secondValues) {
+  return Object.keys({ ...firstValues, ...secondValues }).every(key =>
+    areValuesEqual(firstValues[key], secondValues[key]),
+  );
+}
+
 /** Tells whether `readValue` confirms `change`: within half a `step` of the new value, and not the old one. */
 export function isChangeApplied({ oldValue, newValue }, readValue, step) {
   return (

@@ -32,7 +32,7 @@ function findValueIssueCode(settings, key, value) {
  * Computes the writes that lead from `settings` to `targetValues`. Values are rounded to their step,
  * and unchanged ones are skipped. The plan can be written only if `issues` is empty.
  *
- * @param {Omit<import('../types/settings').StoredSettings, 'readAt'>} settings
+ * @param {Omit<import('../types/settings').StoredSettings, 'readAt'|'isVerified'>} settings
  * @param {import('../types/battery').SettingValues} targetValues
  * @returns {{changes: import('../types/settings').SettingChange[], issues: import('../types/settings').SettingIssue[]}}
  */

@@ -18,18 +18,19 @@ export function createBmsSettingRepository(database) {
           .filter(row => row.is_writable === 1)
           .map(row => row.setting_key),
         readAt: rows[0].read_at,
+        isVerified: rows[0].is_verified === 1,
       };
     },
 
     async replaceSettings(
       deviceKey,
-      { protocol, values, writableKeys, readAt },
+      { protocol, values, writableKeys, readAt, isVerified },
     ) {
       await database.executeBatch([
         ['DELETE FROM bms_setting WHERE device_key = ?', [deviceKey]],
         ...Object.entries(values).map(([key, value]) => [
-          `INSERT INTO bms_setting (device_key, setting_key, value, is_writable, protocol, read_at)
-           VALUES (?, ?, ?, ?, ?, ?)`,
+          `INSERT INTO bms_setting (device_key, setting_key, value, is_writable, protocol, read_at, is_verified)
+           VALUES (?, ?, ?, ?, ?, ?, ?)`,
           [
             deviceKey,
             key,
@@ -37,6 +38,7 @@ export function createBmsSettingRepository(database) {
             Number(writableKeys.includes(key)),
             protocol,
             readAt,
+            Number(isVerified),
           ],
         ]),
       ]);

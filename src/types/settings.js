@@ -6,6 +6,7 @@
  * @property {import('./battery').SettingValues} values
  * @property {string[]} writableKeys
  * @property {number} readAt Unix time in ms.
+ * @property {boolean} isVerified Two consecutive reads gave these values. One damaged frame can pass the checksum.
  */
 
 /** @typedef {{key: string, oldValue: number, newValue: number}} SettingChange */
@@ -43,7 +44,7 @@
 /**
  * @typedef {object} WriteRequest
  * @property {import('./battery').SettingValues} baseValues The settings that the confirmed diff was computed from.
- * @property {import('./battery').SettingValues} targetValues Only the settings to change.
+ * @property {import('./battery').SettingValues} targetValues Those that equal the BMS's values are not sent.
  * @property {WriteOrigin} origin
  * @property {string} [sourceDeviceId] Required when `origin` is `copy`.
  */
@@ -63,6 +64,7 @@
  * @property {Array<SettingChange & {status: ChangeStatus}>} changes In write order.
  * @property {string|null} failureCode A WriteBlockReason or a key of `settings.failures`.
  * @property {SettingChange[]} unexpectedChanges Changes in the BMS that were not requested.
+ * @property {StoredSettings} [settings] In state `settingsChanged`, what the BMS holds now.
  */
 
 /**

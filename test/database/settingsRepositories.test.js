@@ -11,6 +11,7 @@ const SETTINGS = {
   values: { balanceStartV: 3.448, shortCircuitDelayUs: 1500 },
   writableKeys: ['balanceStartV'],
   readAt: TIME_MS,
+  isVerified: true,
 };
 const BACKUP = {
   name: "Bob's'; DROP TABLE device; --",

@@ -16,5 +16,6 @@ export function createStoredSettings(protocol, overrides = {}) {
       .filter(({ register }) => register !== null)
       .map(({ key }) => key),
     readAt: 0,
+    isVerified: true,
   };
 }

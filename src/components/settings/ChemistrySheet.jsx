@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useChemistryChoice from '../../hooks/useChemistryChoice';
-import ConfirmationSheet from '../layout/ConfirmationSheet';
+import ActionButton from '../common/ActionButton';
+import BottomSheet from '../layout/BottomSheet';
 import ChemistryOptions from './ChemistryOptions';
 
 /** `deviceSettings` is the result of `useDeviceSettings`. */
@@ -9,23 +10,33 @@ export default function ChemistrySheet({ deviceSettings, onClose }) {
   const choice = useChemistryChoice(deviceSettings);
 
   async function confirmChemistry() {
-    if (choice.value !== null) {
-      await deviceSettings.saveChemistry(choice.value);
-      onClose();
-    }
+    await deviceSettings.saveChemistry(choice.value);
+    onClose();
   }
 
   return (
-    <ConfirmationSheet
+    <BottomSheet
       title={t('settings.chemistry.title', {
         name: deviceSettings.deviceLabel,
       })}
       message={t('settings.chemistry.message')}
-      confirmLabel={t('settings.chemistry.confirm')}
-      onConfirm={confirmChemistry}
       onDismiss={onClose}
+      footer={
+        <>
+          <ActionButton
+            label={t('settings.chemistry.confirm')}
+            disabled={choice.value === null}
+            onPress={confirmChemistry}
+          />
+          <ActionButton
+            variant="text"
+            label={t('common.cancel')}
+            onPress={onClose}
+          />
+        </>
+      }
     >
       <ChemistryOptions {...choice} />
-    </ConfirmationSheet>
+    </BottomSheet>
   );
 }

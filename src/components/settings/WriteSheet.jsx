@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useChemistryChoice from '../../hooks/useChemistryChoice';
 import useWriteReview from '../../hooks/useWriteReview';
@@ -15,13 +16,10 @@ import WriteReview from './WriteReview';
  */
 export default function WriteSheet({ deviceSettings, request, onClose }) {
   const { t } = useTranslation();
-  const {
-    device,
-    deviceLabel: name,
-    settings,
-    report,
-    blockReason,
-  } = deviceSettings;
+  const { device, deviceLabel: name, report, blockReason } = deviceSettings;
+  // A read in the background must not alter the diff unannounced. The service reports a BMS that has changed.
+  const [initialSettings] = useState(deviceSettings.settings);
+  const settings = report?.settings ?? initialSettings;
   const { protocol } = settings;
   const chemistryChoice = useChemistryChoice(deviceSettings);
   const review = useWriteReview({

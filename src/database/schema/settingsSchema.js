@@ -7,6 +7,7 @@ export const SETTINGS_SCHEMA = [
     is_writable INTEGER NOT NULL,
     protocol TEXT NOT NULL,
     read_at INTEGER NOT NULL,
+    is_verified INTEGER NOT NULL,
     PRIMARY KEY (device_key, setting_key)
   ) WITHOUT ROWID`,
 

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCopyBlockReason } from '../../battery/writeAccess';
 import NoticeBanner from '../../components/common/NoticeBanner';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ChemistryRow from '../../components/settings/ChemistryRow';
 import SettingsPlaceholder from '../../components/settings/SettingsPlaceholder';
+import UnverifiedSettingsState from '../../components/settings/UnverifiedSettingsState';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
 import useFormatter from '../../hooks/useFormatter';
@@ -17,6 +19,11 @@ export default function SettingsCopyScreen({ navigation, route }) {
   const nowMs = useCurrentTime(MINUTE_MS);
   const target = useDeviceSettings(deviceId);
   const source = useDeviceSettings(sourceDeviceId);
+  // Kept, so that a later unverified read cannot remove the screen of a running write.
+  const [verifiedSettings, setVerifiedSettings] = useState(null);
+  if (source.settings?.isVerified && source.settings !== verifiedSettings) {
+    setVerifiedSettings(source.settings);
+  }
   const header = {
     title: t('settings.transfer.copyTitle', { name: source.deviceLabel }),
     onBack: navigation.goBack,
@@ -45,17 +52,24 @@ export default function SettingsCopyScreen({ navigation, route }) {
       </ScreenLayout>
     );
   }
+  if (verifiedSettings === null) {
+    return (
+      <ScreenLayout {...header}>
+        <UnverifiedSettingsState deviceSettings={source} />
+      </ScreenLayout>
+    );
+  }
 
   return (
     <SettingsTransfer
       {...header}
       subtitle={t('settings.transfer.copySubtitle', {
-        time: formatDayAndTime(source.settings.readAt, nowMs),
+        time: formatDayAndTime(verifiedSettings.readAt, nowMs),
       })}
       origin="copy"
       sourceDeviceId={sourceDeviceId}
       deviceSettings={target}
-      sourceValues={source.settings.values}
+      sourceValues={verifiedSettings.values}
     />
   );
 }

@@ -34,10 +34,12 @@ export default function SettingsTransfer({
   const { settings, blockReason, deviceLabel: name } = deviceSettings;
 
   const differences = listTransferableChanges(settings, sourceValues);
+  // Includes equal values, so that the new diff is complete if the BMS turns out to have changed.
   const targetValues = Object.fromEntries(
-    differences
-      .filter(({ key }) => !excludedKeys.includes(key))
-      .map(({ key, newValue }) => [key, newValue]),
+    Object.entries(sourceValues).filter(
+      ([key]) =>
+        settings.writableKeys.includes(key) && !excludedKeys.includes(key),
+    ),
   );
   const { changes, issues } = createWritePlan(settings, targetValues);
 

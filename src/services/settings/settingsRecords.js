@@ -1,4 +1,7 @@
-import { isChangeApplied } from '../../battery/settingValues';
+import {
+  areValueSetsEqual,
+  isChangeApplied,
+} from '../../battery/settingValues';
 import { createBmsSettingRepository } from '../../database/bmsSettingRepository';
 import { createSettingChangeRepository } from '../../database/settingChangeRepository';
 import { createSettingsBackupRepository } from '../../database/settingsBackupRepository';
@@ -15,16 +18,73 @@ export function createSettingsRecords({ clock, database, emitter, device }) {
     emitter.emit('recordsChanged', device.id);
   }
 
+  async function saveSettings({ protocol, values, writableKeys }, isVerified) {
+    const settings = {
+      protocol,
+      values,
+      writableKeys,
+      readAt: clock.now(),
+      isVerified,
+    };
+    emitter.emit('settings', device.id, settings);
+    await settingRepository.replaceSettings(device.key, settings);
+    return settings;
+  }
+
+  /**
+   * Decides from `read` whether the unconfirmed write, if there is one, was applied.
+   * A read that is not verified decides only if it equals `previousSettings` with that write applied.
+   */
+  async function resolveUnconfirmedChange(read, previousSettings = null) {
+    const change = await changeRepository.findUnconfirmedChange(device.key);
+    if (change === null) {
+      return;
+    }
+    const { key, newValue } = change;
+    const isReliable =
+      read.isVerified ||
+      (previousSettings !== null &&
+        areValueSetsEqual(read.values, {
+          ...previousSettings.values,
+          [key]: newValue,
+        }));
+    if (!isReliable) {
+      return;
+    }
+    const isApplied =
+      key in read.values &&
+      isChangeApplied(
+        change,
+        read.values[key],
+        findSettingDefinition(read.protocol, key).step,
+      );
+    const status = isApplied ? 'applied' : 'notApplied';
+    await setUnconfirmedChangeStatus(status);
+    emitter.emit('changeResolved', device.id, { ...change, status });
+  }
+
   return {
     getSettings: () => settingRepository.findSettings(device.key),
     listBackups: () => backupRepository.listBackups(device.key),
     listChanges: () => changeRepository.listChanges(device.key),
     setUnconfirmedChangeStatus,
+    resolveUnconfirmedChange,
 
-    async saveSettings({ protocol, values, writableKeys }) {
-      const settings = { protocol, values, writableKeys, readAt: clock.now() };
-      emitter.emit('settings', device.id, settings);
-      await settingRepository.replaceSettings(device.key, settings);
+    /** Stores a `read` that the caller has verified, and resolves with its StoredSettings. */
+    saveVerifiedRead: read => saveSettings(read, true),
+
+    /**
+     * Stores a single `read`, which is verified if it repeats the stored values. A relayed read
+     * verifies nothing, because the logger answers each request with the same cached frame.
+     */
+    async saveSingleRead(read, { isRelayed }) {
+      const previousSettings = await settingRepository.findSettings(device.key);
+      const isVerified =
+        previousSettings !== null &&
+        areValueSetsEqual(previousSettings.values, read.values) &&
+        (previousSettings.isVerified || !isRelayed);
+      const settings = await saveSettings(read, isVerified);
+      await resolveUnconfirmedChange(settings, previousSettings);
     },
 
     async saveBackup(name, values) {
@@ -49,24 +109,6 @@ export function createSettingsRecords({ clock, database, emitter, device }) {
         changedAt: clock.now(),
       });
       emitter.emit('recordsChanged', device.id);
-    },
-
-    /** Decides from newly read settings whether the unconfirmed write, if there is one, was applied. */
-    async resolveUnconfirmedChange({ protocol, values }) {
-      const change = await changeRepository.findUnconfirmedChange(device.key);
-      if (change === null) {
-        return;
-      }
-      const isApplied =
-        change.key in values &&
-        isChangeApplied(
-          change,
-          values[change.key],
-          findSettingDefinition(protocol, change.key).step,
-        );
-      const status = isApplied ? 'applied' : 'notApplied';
-      await setUnconfirmedChangeStatus(status);
-      emitter.emit('changeResolved', device.id, { ...change, status });
     },
   };
 }

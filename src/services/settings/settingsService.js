@@ -4,7 +4,7 @@ import {
   getWriteBlockReason,
 } from '../../battery/writeAccess';
 import CodedError from '../../utils/CodedError';
-import { readSettings, readStableSettings } from './settingsReader';
+import { readStableSettings } from './settingsReader';
 import { createSettingsRecords } from './settingsRecords';
 import { runWriteTransaction } from './writeTransaction';
 
@@ -23,6 +23,7 @@ export function createSettingsService({
 }) {
   const emitter = createNanoEvents();
   const writingDeviceIds = new Set();
+  let storageQueue = Promise.resolve();
   let unsubscribeFromSettings = null;
 
   const getRecords = deviceId =>
@@ -33,18 +34,23 @@ export function createSettingsService({
       device: deviceService.getDevice(deviceId),
     });
 
-  async function storeReceivedSettings(deviceId, settings) {
-    // A write transaction stores only the reads that it has verified.
-    if (writingDeviceIds.has(deviceId) || !deviceService.getDevice(deviceId)) {
+  /** Reads are stored one after another, because each is compared with the previous one. */
+  function queueReceivedSettings(deviceId, read) {
+    // A write transaction stores its own reads, and only those that it has verified.
+    const shouldStore = () =>
+      !writingDeviceIds.has(deviceId) &&
+      deviceService.getDevice(deviceId) !== null;
+    if (!shouldStore()) {
       return;
     }
-    try {
-      const records = getRecords(deviceId);
-      await records.saveSettings(settings);
-      await records.resolveUnconfirmedChange(settings);
-    } catch (error) {
-      emitter.emit('storageError', deviceId, error);
-    }
+    const { isRelayed } = connectionService.getStatus(deviceId);
+    storageQueue = storageQueue
+      .then(
+        () =>
+          shouldStore() &&
+          getRecords(deviceId).saveSingleRead(read, { isRelayed }),
+      )
+      .catch(error => emitter.emit('storageError', deviceId, error));
   }
 
   function requireSession(deviceId) {
@@ -117,7 +123,7 @@ export function createSettingsService({
     start() {
       unsubscribeFromSettings = connectionService.on(
         'settings',
-        storeReceivedSettings,
+        queueReceivedSettings,
       );
     },
 
@@ -134,9 +140,9 @@ export function createSettingsService({
 
     isWriting: deviceId => writingDeviceIds.has(deviceId),
 
-    /** Requests the settings from the BMS. They arrive as a `settings` event. */
+    /** Reads the settings until they are verified. Each read arrives as a `settings` event. */
     async refreshSettings(deviceId) {
-      await readSettings(requireSession(deviceId));
+      await readStableSettings(requireSession(deviceId));
     },
 
     /** Saves the settings that the BMS holds now under `name`. Also works in read-only mode. */

@@ -66,7 +66,7 @@ export async function runWriteTransaction({
     updateReport({ unexpectedChanges });
 
     if (read !== null) {
-      await records.saveSettings(read);
+      await records.saveVerifiedRead(read);
     }
     await records.setUnconfirmedChangeStatus(status);
     for (const unexpectedChange of unexpectedChanges) {
@@ -84,12 +84,12 @@ export async function runWriteTransaction({
   async function writeRequest() {
     assertWriteAllowed();
     let read = await readStableSettings(session);
-    await records.saveSettings(read);
-    await records.resolveUnconfirmedChange(read);
+    const settings = await records.saveVerifiedRead(read);
+    await records.resolveUnconfirmedChange(settings);
 
     const unexpectedChanges = diffSettings(request.baseValues, read.values);
     if (unexpectedChanges.length > 0) {
-      return { state: 'settingsChanged', unexpectedChanges };
+      return { state: 'settingsChanged', unexpectedChanges, settings };
     }
     const { changes, issues } = createWritePlan(read, request.targetValues);
     if (issues.length > 0) {

@@ -28,6 +28,17 @@ test('restoring the automatic backup takes a change back', async () => {
   expect(app.bms.getSettings().powerOffV).toBe(2.5);
 });
 
+test('a restore includes a value that changed in the BMS since the diff was shown', async () => {
+  const app = await openBackupsAfterWrite();
+  await app.press(/^Before a change/);
+  await app.press('Review 1 change');
+  app.bms.setSettings({ maxChargeCurrentA: 45 });
+
+  await app.confirmWrite();
+
+  expect(screen.getByText('Write 2 changes to House?')).toBeOnTheScreen();
+});
+
 test('the change log lists a written value', async () => {
   const app = await openBackupsAfterWrite();
 
@@ -90,7 +101,7 @@ describe('copying from another battery', () => {
     await app.press(/^Copy from Boat/);
   }
 
-  async function openCopy(chemistry, sourceValues) {
+  async function openCopy(chemistry, sourceValues, isVerified = true) {
     const app = await openSettingsEditor({
       seed: {
         devices: [HOUSE, { name: 'Boat', bleId: BLE_IDS.JK02_24S, chemistry }],
@@ -98,10 +109,13 @@ describe('copying from another battery', () => {
       prepare: ({ platformAdapters }, { deviceService }) =>
         createBmsSettingRepository(platformAdapters.database).replaceSettings(
           deviceService.getDevices().find(({ name }) => name === 'Boat').key,
-          createStoredSettings('JK02_32S', {
-            ...BMS_PRESETS.JK02_32S.settings,
-            ...sourceValues,
-          }),
+          {
+            ...createStoredSettings('JK02_32S', {
+              ...BMS_PRESETS.JK02_32S.settings,
+              ...sourceValues,
+            }),
+            isVerified,
+          },
         ),
     });
     await openCopyFromBoat(app);
@@ -162,6 +176,7 @@ describe('copying from another battery', () => {
 
     await app.press('Connect');
     await app.advanceTime(CONNECTION_DURATION_MS);
+    await app.advanceTime(SINGLE_WRITE_DURATION_MS);
     expect(getReviewButton()).toBeOnTheScreen();
 
     await app.press('Back');
@@ -170,6 +185,13 @@ describe('copying from another battery', () => {
     expect(() =>
       source.connect({ mtu: 23, notify() {} }).close(),
     ).not.toThrow();
+  });
+
+  test('offers no value from a single read', async () => {
+    await openCopy('lifepo4', { maxChargeCurrentA: 599 }, false);
+
+    expect(screen.getByText('One more read is needed')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Review/ })).toBeNull();
   });
 
   test('refuses a different chemistry', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { CONNECTION_DURATION_MS } from '../../support/renderApp';
 import {
   getInputText,
   openSettingsEditor,
@@ -84,6 +85,52 @@ test('a BMS that changed since the diff needs a second confirmation of the new d
 
   await app.confirmWrite();
   expect(app.getSentValues()).toEqual([['powerOffV', 2.4]]);
+});
+
+test('a change that a reconnection reads during the review also needs a second confirmation', async () => {
+  const app = await openReview();
+  app.bms.setSettings({ powerOffV: 2.6 });
+  await app.perform(() => app.faults.dropLink());
+  await app.advanceTime(2 * CONNECTION_DURATION_MS);
+
+  await app.confirmWrite();
+
+  expect(screen.getByText('The BMS’s settings have changed')).toBeOnTheScreen();
+  expect(app.getSentValues()).toEqual([]);
+});
+
+test('LiFePO4 cells under Li-ion limits get no chemistry suggestion', async () => {
+  await openReview({
+    device: { chemistry: null },
+    storedValues: { cellOvervoltageProtectionV: 4.2 },
+  });
+
+  expect(screen.queryByText(/suggested/)).toBeNull();
+  expect(
+    screen.getByRole('button', { name: 'Confirm chemistry' }),
+  ).toBeDisabled();
+});
+
+test('Android Back does not close the sheet during a write', async () => {
+  const app = await openReview();
+  await app.confirmWrite(500);
+
+  await act(async () =>
+    fireEvent(screen.getByText('Writing to House'), 'requestClose'),
+  );
+
+  expect(screen.getByText('Writing to House')).toBeOnTheScreen();
+});
+
+test('Android Back closes the review without a write', async () => {
+  const app = await openReview();
+
+  await act(async () =>
+    fireEvent(screen.getByText('Write 1 change to House?'), 'requestClose'),
+  );
+
+  expect(screen.queryByText('Write 1 change to House?')).toBeNull();
+  expect(app.getSentValues()).toEqual([]);
 });
 
 test('a failed write shows its cause and restores the displayed value', async () => {

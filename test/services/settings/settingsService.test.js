@@ -134,6 +134,43 @@ describe('a damaged frame with a valid checksum', () => {
     expect(backup.values.maxChargeCurrentA).toBe(140);
   });
 
+  test('is not verified until a later read agrees', async () => {
+    const fixture = await createSettingsFixture();
+    damageNextFrame(fixture);
+    const reads = [];
+    fixture.settingsService.on('settings', (id, { values, isVerified }) =>
+      reads.push([values.maxChargeCurrentA, isVerified]),
+    );
+
+    fixture.settingsService.refreshSettings(fixture.deviceId);
+    await fixture.clock.advanceTime(WRITE_DURATION_MS);
+
+    expect(reads).toEqual([
+      [599, false],
+      [140, false],
+      [140, true],
+    ]);
+  });
+
+  test('does not decide an unconfirmed write', async () => {
+    const fixture = await createSettingsFixture();
+    const { bms, clock, deviceId, settingsService } = fixture;
+    fixture.faults.failWrites({ kind: 'storedThenLinkLoss' });
+    fixture.runOnReport(
+      report => report.state === 'failed',
+      () => bms.setSettings({ balanceStartV: 1.234 }),
+    );
+    await fixture.writeValues(NEW_BALANCE_START);
+
+    bms.setSettings(NEW_BALANCE_START);
+    settingsService.refreshSettings(deviceId);
+    await clock.advanceTime(WRITE_DURATION_MS);
+
+    expect(await settingsService.listChanges(deviceId)).toMatchObject([
+      { key: 'balanceStartV', status: 'applied' },
+    ]);
+  });
+
   test('is not reported as a side effect', async () => {
     const fixture = await createSettingsFixture();
     fixture.runOnReport(
@@ -145,6 +182,18 @@ describe('a damaged frame with a valid checksum', () => {
 
     expect(report.state).toBe('applied');
     expect(listStatuses(report)).toEqual([['balanceStartV', 'applied']]);
+  });
+});
+
+test('repeated reads through the logger do not verify the settings', async () => {
+  const { bleTransport, clock, connectionService, deviceId, settingsService } =
+    await createSettingsFixture();
+
+  connectionService.setRelayTransport(deviceId, bleTransport);
+  await clock.advanceTime(WRITE_DURATION_MS);
+
+  expect(await settingsService.getStoredSettings(deviceId)).toMatchObject({
+    isVerified: false,
   });
 });
 
