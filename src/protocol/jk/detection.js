@@ -42,11 +42,22 @@ function doesFirmwareAgree(protocol, deviceInfo) {
   }
 }
 
-/** The protocol in whose layout the frame's voltages are consistent, or null. */
+function findMatchingLayouts(frame) {
+  return DETECTION_ORDER.filter(protocol =>
+    hasLayoutStructure(frame, protocol),
+  );
+}
+
+/**
+ * The protocol in whose layout the frame's voltages are consistent, or null. Voltages alone are
+ * ambiguous: a JK02_24S cycle count of about 3,000 reads as the pack voltage of one JK02_32S cell.
+ */
 function detectProtocol(frame) {
+  const matchingLayouts = findMatchingLayouts(frame);
+  const candidates =
+    matchingLayouts.length > 0 ? matchingLayouts : DETECTION_ORDER;
   return (
-    DETECTION_ORDER.find(protocol => hasConsistentVoltages(frame, protocol)) ??
-    null
+    candidates.find(protocol => hasConsistentVoltages(frame, protocol)) ?? null
   );
 }
 
@@ -56,9 +67,7 @@ function inferProtocol(frame, deviceInfo) {
   if (isFrameWithoutCells(frame)) {
     return hint ?? 'JK02_32S';
   }
-  const candidates = DETECTION_ORDER.filter(protocol =>
-    hasLayoutStructure(frame, protocol),
-  );
+  const candidates = findMatchingLayouts(frame);
   return candidates.length === 1 ? candidates[0] : hint;
 }
 

@@ -1,6 +1,10 @@
 import { PROTOCOLS } from '../../../src/protocol/jk/protocols';
 import { decodeFrames, decodeLastEvent, getEventTypes } from './decoderEvents';
-import { buildCellFrame, buildDeviceInfoFrame } from './frameBuilders';
+import {
+  buildCellFrame,
+  buildDeviceInfoFrame,
+  HEALTHY_CELL_V,
+} from './frameBuilders';
 
 const DEAD_CELL_V = [3.3, 0.2, 3.3, 3.3];
 const healthyFrame = buildCellFrame('JK02_32S');
@@ -26,6 +30,22 @@ describe('detection', () => {
     });
 
     expect(decodeLastEvent([frame]).protocol).toBe('JK02_32S');
+  });
+
+  test.each([
+    ['healthy cells', HEALTHY_CELL_V],
+    ['a dead cell', DEAD_CELL_V],
+  ])('detects JK02_24S with %s and 2,500 cycles', (_, cellV) => {
+    const frame = buildCellFrame('JK02_24S', {
+      cellV,
+      writeContent(bytes) {
+        // As JK02_32S, the fourth wire's 65 mΩ enable one 3.3 V cell, and the cycles are 2.5 V.
+        bytes.writeUInt16LE(65, 70);
+        bytes.writeUInt32LE(2500, 150);
+      },
+    });
+
+    expect(decodeLastEvent([frame, frame]).protocol).toBe('JK02_24S');
   });
 
   test('prefers the frame to the firmware version', () => {
