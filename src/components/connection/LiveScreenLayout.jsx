@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme/dimensions';
+import useDevices from '../../hooks/useDevices';
 import useLiveValue from '../../hooks/useLiveValue';
+import { getDeviceLabel } from '../../utils/deviceLabel';
 import ScreenLayout from '../layout/ScreenLayout';
 import ConnectionChip from './ConnectionChip';
 import ConnectionNotices from './ConnectionNotices';
@@ -20,12 +22,13 @@ export default function LiveScreenLayout({
   children,
 }) {
   const { t } = useTranslation();
+  const { devices } = useDevices();
   const liveDevice = useLiveValue(device.id, entry => entry);
   const { snapshot, status } = liveDevice;
   return (
     <ScreenLayout
       title={t(`common.tabs.${tabName}`)}
-      subtitle={device.name}
+      subtitle={getDeviceLabel(device, devices)}
       actions={
         <View style={styles.chip}>
           <ConnectionChip device={device} />

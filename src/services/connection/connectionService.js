@@ -102,11 +102,22 @@ export function createConnectionService({
     }
   }
 
-  function followActiveDevice(deviceId) {
+  /** Connects a device that the user did not ask for, if its `autoConnect` permits that. */
+  function connectAutomatically(deviceId) {
+    if (deviceService.getDevice(deviceId)?.autoConnect) {
+      connect(deviceId, { shouldPrompt: false });
+    }
+  }
+
+  function followActiveDevice(deviceId, { isFallback }) {
     const previousDeviceId = activeDeviceId;
     activeDeviceId = deviceId;
     disconnectIfUnused(previousDeviceId);
-    connect(deviceId);
+    if (isFallback) {
+      connectAutomatically(deviceId);
+    } else {
+      connect(deviceId);
+    }
   }
 
   function removeConnection(deviceId) {
@@ -130,15 +141,6 @@ export function createConnectionService({
     } else {
       // The system can end a background app without notice.
       lastSeenTracker.saveAll();
-    }
-  }
-
-  /** At launch the active device is the most recently seen one with `autoConnect`, if there is one. */
-  function connectAtLaunch() {
-    activeDeviceId = deviceService.getActiveDeviceId();
-    const device = deviceService.getDevice(activeDeviceId);
-    if (device?.autoConnect || device?.kind === 'demo') {
-      connect(device.id, { shouldPrompt: false });
     }
   }
 
@@ -209,7 +211,8 @@ export function createConnectionService({
         addListener('status', lastSeenTracker.handleStatus),
         addListener('deviceInfo', lastSeenTracker.handleDeviceInfo),
       ];
-      connectAtLaunch();
+      activeDeviceId = deviceService.getActiveDeviceId();
+      connectAutomatically(activeDeviceId);
     },
 
     stop() {

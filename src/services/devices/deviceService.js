@@ -30,7 +30,8 @@ function findDefaultDeviceId(devices) {
 
 /**
  * Holds the saved Devices and the id of the active one. A change is visible only after it is stored.
- * Events: `changed`, `activeDeviceChanged(deviceId|null)` (not emitted by `loadDevices`) and `deviceDeleted(deviceId)`.
+ * Events: `changed`, `activeDeviceChanged(deviceId|null, {isFallback})` (not emitted by `loadDevices`) and
+ * `deviceDeleted(deviceId)`. `isFallback` is true if the user did not choose the device: it replaces one that is gone.
  */
 export function createDeviceService({ clock, database, preferenceService }) {
   const emitter = createNanoEvents();
@@ -64,7 +65,9 @@ export function createDeviceService({ clock, database, preferenceService }) {
       : findDefaultDeviceId(getDevices());
     emitter.emit('changed');
     if (activeDeviceId !== previousDeviceId) {
-      emitter.emit('activeDeviceChanged', activeDeviceId);
+      emitter.emit('activeDeviceChanged', activeDeviceId, {
+        isFallback: activeDeviceId !== preferredDeviceId,
+      });
     }
   }
 
