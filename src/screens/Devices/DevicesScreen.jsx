@@ -11,6 +11,7 @@ import WelcomeView from '../../components/devices/WelcomeView';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import useDeviceNavigation from '../../hooks/useDeviceNavigation';
 import useDevices from '../../hooks/useDevices';
+import useHardwareBack from '../../hooks/useHardwareBack';
 import useScan from '../../hooks/useScan';
 
 export default function DevicesScreen() {
@@ -32,6 +33,8 @@ export default function DevicesScreen() {
   const savedDevices = devices.filter(({ kind }) => kind !== 'demo');
   const isFirstUse =
     !isPushed && devices.length === 0 && keptDevices.length === 0;
+  const isFirstScan = isFirstUse && scan.status !== 'idle';
+  useHardwareBack(isFirstScan ? resetScan : null);
 
   function startVisibleScan() {
     startScan();
@@ -60,13 +63,13 @@ export default function DevicesScreen() {
     }
   }
 
-  if (isFirstUse && scan.status === 'idle') {
+  if (isFirstUse && !isFirstScan) {
     return <WelcomeView onScan={startScan} onDemo={openDemo} />;
   }
   return (
     <ScreenLayout
       title={t('devices.title')}
-      onBack={isFirstUse ? resetScan : isPushed && goBack}
+      onBack={isFirstScan ? resetScan : isPushed && goBack}
       isScrollable={false}
       footer={
         <ScanButton

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { scanForDevices } from '../../support/deviceActions';
 import { renderApp } from '../../support/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
 
 test('the first launch shows the empty state without a permission prompt', async () => {
   const app = await renderApp({ permission: 'undetermined' });
@@ -70,5 +73,15 @@ test('Back returns from the first scan to the welcome view', async () => {
   const app = await renderApp();
   await scanForDevices(app);
   await app.press('Back');
+  expect(screen.getByRole('button', { name: 'Demo' })).toBeOnTheScreen();
+});
+
+test("Android's Back button returns from the first scan to the welcome view", async () => {
+  const app = await renderApp();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await scanForDevices(app);
+  const [, handleBackPress] = addListener.mock.lastCall;
+  await app.perform(() => expect(handleBackPress()).toBe(true));
   expect(screen.getByRole('button', { name: 'Demo' })).toBeOnTheScreen();
 });
