@@ -14,15 +14,13 @@ const RESPONSE_DELAY_MS = 150;
 const FRAME_PERIOD_MS = 500;
 const MAXIMUM_REPLAY_DURATION_MS = 10000;
 
-const parseHex = hex =>
-  Uint8Array.from(hex.match(/../g) ?? [], pair => parseInt(pair, 16));
-
 /** Returns the notifications, in bursts that each end with a frame, and each type's last frame. */
 function splitCapture({ notifications }) {
   const assembler = createFrameAssembler();
   const bursts = [[]];
   const lastFrames = new Map();
-  for (const bytes of notifications.map(parseHex)) {
+  for (const notification of notifications) {
+    const bytes = Uint8Array.from(notification);
     bursts[bursts.length - 1].push(bytes);
     for (const { type, frame } of assembler.push(bytes)) {
       if (type === 'frame') {
@@ -35,8 +33,8 @@ function splitCapture({ notifications }) {
 }
 
 /**
- * Creates a device that replays `capture.notifications` after the first settings request, within
- * 10 s, and then repeats the last cell frame. It acknowledges writes and stores none.
+ * Creates a device that replays `capture.notifications` (byte arrays) after the first settings request,
+ * within 10 s, and then repeats the last cell frame. It acknowledges writes and stores none.
  *
  * @returns {import('../../src/types/simulator').Peripheral}
  */

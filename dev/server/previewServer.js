@@ -1,6 +1,10 @@
 import { readdirSync, readFileSync } from 'fs';
 import { runServer } from 'metro';
 import path from 'path';
+import {
+  isBluetoothCapture,
+  readCaptureDirectory,
+} from '../../scripts/captures/captureFile';
 import { createMetroConfig } from './metroConfig';
 
 const HOST = '127.0.0.1';
@@ -32,18 +36,17 @@ const FILE_PATHS_BY_URL = {
   ),
 };
 
+/** JSON has no typed arrays, so each notification becomes an array of numbers. */
 const readCaptures = directory =>
-  readdirSync(directory)
-    .map(fileName => path.parse(fileName))
-    .filter(({ ext }) => ext === '.json')
-    .map(({ name, base }) => ({
-      name,
-      capture: JSON.parse(readFileSync(path.join(directory, base), 'utf8')),
-    }))
-    .filter(
-      ({ capture }) =>
-        capture.notifications && capture.protocol !== 'UART_4E57',
-    );
+  readCaptureDirectory(directory)
+    .filter(isBluetoothCapture)
+    .map(capture => ({
+      name: path.parse(capture.fileName).name,
+      capture: {
+        ...capture,
+        notifications: capture.notifications.map(bytes => [...bytes]),
+      },
+    }));
 
 function createPageMiddleware({ bundlePath, captureDirectory }) {
   const jsonByUrl = {

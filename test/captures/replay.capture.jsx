@@ -6,7 +6,6 @@ import {
 } from '../../scripts/captures/captureFile';
 import { getFaultKeys } from '../../src/battery/activeAlarms';
 import alarmTexts from '../../src/locales/en/alarms.json';
-import { convertToHex } from '../support/convertToHex';
 import {
   expectNotOnScreen,
   expectOnScreen,
@@ -111,7 +110,6 @@ function expectAdvanced({ snapshot, deviceInfo }, protocol) {
 }
 
 function renderAppWithReplay(capture) {
-  const notifications = capture.notifications.map(convertToHex);
   return renderApp({
     hasPresets: false,
     seed: {
@@ -123,7 +121,7 @@ function renderAppWithReplay(capture) {
           clock,
           bleId: BLE_ID,
           name: 'Replay',
-          capture: { ...capture, notifications },
+          capture,
         }),
       ),
   });

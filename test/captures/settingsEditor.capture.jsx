@@ -7,7 +7,6 @@ import {
 import { getSupportedDefinitions } from '../../src/battery/writePlan';
 import { readCaptureDirectory } from '../../scripts/captures/captureFile';
 import texts from '../../src/locales/en/settings.json';
-import { convertToHex } from '../support/convertToHex';
 import { renderConnectedApp } from '../support/renderApp';
 
 const REPLAY_DURATION_MS = 11000;
@@ -26,12 +25,7 @@ async function openEditor(capture) {
           clock,
           bleId,
           name: bleId,
-          capture: {
-            ...capture,
-            notifications: capture.notifications.map(bytes =>
-              convertToHex(bytes),
-            ),
-          },
+          capture,
         }),
       ),
   });

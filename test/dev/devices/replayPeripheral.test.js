@@ -9,10 +9,9 @@ import { createSimulatedClock } from '../../support/simulatedClock';
 
 /** A capture of cell frames only, in which `cycles` is the frame's index. */
 function createCapture(frameCount) {
-  const notifications = range(frameCount).map(cycles => {
-    const frame = encodeCellFrame('JK02_24S', { ...getDemoReading(0), cycles });
-    return Buffer.from(frame).toString('hex');
-  });
+  const notifications = range(frameCount).map(cycles =>
+    encodeCellFrame('JK02_24S', { ...getDemoReading(0), cycles }),
+  );
   return { model: 'JK-B1A20S15P', firmwareVersion: '10.07', notifications };
 }
 
