@@ -99,7 +99,6 @@ export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
       }
     >
       <DeviceNameField form={form} />
-      {identity && <BmsIdentityCard identity={identity} />}
       {form.keptDevices.length > 0 && (
         <KeptHistoryChoice
           keptDevices={form.keptDevices}
@@ -107,6 +106,7 @@ export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
           onChange={form.setHistoryChoice}
         />
       )}
+      {identity && <BmsIdentityCard identity={identity} />}
       {identity && (
         <ProtocolChoice
           detectedProtocol={identity.protocol}

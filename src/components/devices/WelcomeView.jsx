@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme/dimensions';
 import ActionButton from '../common/ActionButton';
@@ -11,11 +17,30 @@ import Logo from './Logo';
 /** The first launch: no saved device and no scan yet. */
 export default function WelcomeView({ onScan, onDemo }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const landscapeStyle = {
+    flexDirection: 'row',
+    paddingRight: insets.right,
+    // Keeps the status bar's light icons visible beside the hero.
+    borderTopWidth: insets.top,
+    borderTopColor: colors.hero,
+  };
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      bounces={false}
+      contentContainerStyle={[styles.content, isLandscape && landscapeStyle]}
+    >
       <FocusedStatusBar isOverHero />
-      <HeroPanel style={[styles.hero, { paddingTop: insets.top + SPACING.lg }]}>
+      <HeroPanel
+        style={[
+          styles.hero,
+          isLandscape && styles.sideHero,
+          { paddingTop: insets.top + SPACING.lg },
+        ]}
+      >
         <Logo />
         <ThemedText role="heading" variant="display" color="onHero">
           {t('devices.welcome.appName')}
@@ -25,7 +50,11 @@ export default function WelcomeView({ onScan, onDemo }) {
         </ThemedText>
       </HeroPanel>
       <View
-        style={[styles.body, { paddingBottom: insets.bottom + SPACING.lg }]}
+        style={[
+          styles.body,
+          isLandscape && styles.sideBody,
+          { paddingBottom: insets.bottom + SPACING.lg },
+        ]}
       >
         <View style={styles.texts}>
           <ThemedText role="heading" variant="title" style={styles.text}>
@@ -70,6 +99,8 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     padding: SPACING.xxl,
   },
+  sideHero: { flexGrow: 1, flexBasis: 0, borderBottomLeftRadius: 0 },
+  sideBody: { flexGrow: 1, flexBasis: 0 },
   texts: { gap: SPACING.sm, marginBottom: SPACING.lg },
   text: { textAlign: 'center' },
 });
