@@ -56,7 +56,10 @@
     <iframe src="/app" title="Cellvane"></iframe>
     <aside>
       <h1>Simulated faults</h1>
-      <p>They affect the scanned devices, not the demo battery.</p>
+      <p>
+        They affect the scanned devices, not the demo battery. A recording keeps
+        its own alarms.
+      </p>
     </aside>
     <script src="/faultControls.js"></script>
   </body>
