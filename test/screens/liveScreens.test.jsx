@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { THEMES } from '../../src/config/theme/themes';
 import {
   CONNECTION_DURATION_MS,
   renderConnectedApp,
@@ -64,6 +65,20 @@ describe('Dashboard', () => {
     await renderWithReading({ alarms: ['defaultPasscode'] });
 
     expect(screen.queryByText('Show details')).toBeNull();
+  });
+
+  test('colours a dead cell in the cell strip, not the highest one', async () => {
+    await renderWithReading({ cellV: [3.3, 0.2, 3.31, 3.3] });
+
+    const bars = screen
+      .getByLabelText('4 cells')
+      .findAll(
+        element => element.type === 'View' && element.children.length === 0,
+      );
+    const { chartSeries, chartLow } = THEMES.light.colors;
+
+    expect(bars[1]).toHaveStyle({ backgroundColor: chartLow });
+    expect(bars[2]).toHaveStyle({ backgroundColor: chartSeries });
   });
 
   test('hides the values that a balancer lacks', async () => {

@@ -13,7 +13,7 @@ const MIN_BAR_HEIGHT = 7;
 const MAX_BAR_HEIGHT = 24;
 const MIN_SPAN_V = 0.03;
 
-/** The cell count and a miniature of the Cells chart. */
+/** The cell count and a miniature of the Cells chart. An imbalance colours the cell furthest from the average. */
 export default function CellStripTile({ deviceId, isStale, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -22,11 +22,15 @@ export default function CellStripTile({ deviceId, isStale, onPress }) {
   const label = t('dashboard.cellCount', { count: cellV.length });
 
   function getBarStyle(voltage, index) {
-    const { minV, maxV, maxIndex, deltaMv } = statistics;
+    const { minV, maxV, averageV, minIndex, maxIndex, deltaMv } = statistics;
     const ratio = (voltage - minV) / Math.max(maxV - minV, MIN_SPAN_V);
+    const outlierIndex =
+      averageV - minV > maxV - averageV ? minIndex : maxIndex;
     const isOutlier =
-      index === maxIndex && getDeltaSeverity(deltaMv) !== 'normal';
-    const liveColor = isOutlier ? colors.chartHigh : colors.chartSeries;
+      index === outlierIndex && getDeltaSeverity(deltaMv) !== 'normal';
+    const outlierColor =
+      index === minIndex ? colors.chartLow : colors.chartHigh;
+    const liveColor = isOutlier ? outlierColor : colors.chartSeries;
     return {
       height: MIN_BAR_HEIGHT + ratio * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT),
       backgroundColor: isStale ? colors.onStaleSurface : liveColor,
