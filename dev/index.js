@@ -47,6 +47,14 @@ async function createPreview() {
     loadSkia(),
     addReplayDevices(environment),
   ]);
+  const root = createRoot(document.getElementById('root'));
+
+  function renderApp(adapters) {
+    // Skia reads window.CanvasKit when it is imported, so App is imported last.
+    const App = require('../App').default;
+    root.render(<App platformAdapters={adapters} />);
+  }
+
   return {
     environment,
     logger: addDevLogger(environment, { clock: systemClock }),
@@ -55,13 +63,9 @@ async function createPreview() {
     setFontScale(fontScale) {
       Dimensions.get('window').fontScale = fontScale;
     },
-    mountApp() {
-      // Skia reads window.CanvasKit when it is imported, so App is imported last.
-      const App = require('../App').default;
-      createRoot(document.getElementById('root')).render(
-        <App platformAdapters={platformAdapters} />,
-      );
-    },
+    setPhoneLocale: locale =>
+      renderApp({ ...platformAdapters, getLocale: () => locale }),
+    mountApp: () => renderApp(platformAdapters),
   };
 }
 

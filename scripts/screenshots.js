@@ -1,6 +1,7 @@
 import path from 'path';
 import { parseArgs } from 'util';
 import { startPreviewServer } from '../dev/server/previewServer';
+import { findTextProblems } from '../test/browser/support/layoutProblems';
 import { launchBrowser, VIEWPORTS } from '../test/browser/support/previewPage';
 import { loadScenes, runScene } from '../test/browser/support/scenes';
 
@@ -50,7 +51,8 @@ async function captureScene(browser, url, scene, { layout, theme, language }) {
   async function saveScreenshot(stateName, page) {
     const filePath = path.join(directory, `${stateName}.png`);
     await page.screenshot({ path: filePath });
-    console.log(path.relative(process.cwd(), filePath));
+    const problems = await page.evaluate(findTextProblems);
+    console.log([path.relative('.', filePath), ...problems].join('\n  '));
   }
   try {
     await runScene(browser, scene, {

@@ -1,9 +1,12 @@
+const { projects } = require('../../jest.config');
+
 module.exports = {
   rootDir: '../..',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/test/browser/**/*.test.js'],
   // Playwright sends functions to the page as text, so they must not refer to Babel's helpers.
-  transform: { '\\.js$': '<rootDir>/test/browser/support/transformer.js' },
+  transform: { '\\.m?js$': '<rootDir>/test/browser/support/transformer.js' },
+  transformIgnorePatterns: projects[0].transformIgnorePatterns,
   globalSetup: '<rootDir>/test/browser/support/startServer.js',
   globalTeardown: '<rootDir>/test/browser/support/stopServer.js',
   maxWorkers: 2,

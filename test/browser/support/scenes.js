@@ -59,7 +59,7 @@ function createDriver(page, t, onCapture) {
   };
 }
 
-/** Runs `scene` and calls `onCapture(stateName, page)` in each of its states. Other options go to `openPreview`. */
+/** Runs `scene` and calls `onCapture(stateName, page)` in each of its states. `language` null follows the phone, which is English. Other options go to `openPreview`. */
 export async function runScene(
   browser,
   scene,
@@ -76,7 +76,9 @@ export async function runScene(
   const pageErrors = [];
   page.on('pageerror', error => pageErrors.push(error));
   try {
-    await scene.run(createDriver(page, createI18n(language).t, onCapture));
+    await scene.run(
+      createDriver(page, createI18n(language ?? 'en').t, onCapture),
+    );
   } catch (error) {
     await onCapture(`${scene.name}-failure`, page);
     throw pageErrors[0] ?? error;

@@ -1,0 +1,3 @@
+import { defineLayoutTests } from './support/layoutSuite';
+
+defineLayoutTests(0);
