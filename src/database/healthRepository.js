@@ -14,6 +14,13 @@ const MAX_REST_CURRENT_MA = 1000;
 const matchLevel = (deviceKey, levelMs) =>
   `${matchSource(deviceKey, 'all')} AND level_ms = ${formatInteger(levelMs)}`;
 
+const selectRollups = (deviceKey, levelMs, range) =>
+  `FROM history_rollup
+  WHERE ${matchLevel(deviceKey, levelMs)} AND ${matchRange(
+    'bucket_ts',
+    range,
+  )}`;
+
 /** Matches the rollups in which every point has exactly `cellCount` cells. */
 function matchCellCount(cellCount) {
   const hasLastCell = `${CELL_COLUMNS[cellCount - 1]}_weight = pack_mv_weight`;
@@ -30,41 +37,45 @@ const formatPackMv = (cellV, cellCount) =>
  * at a faulty cell before the pack's mean gets there.
  */
 function formatZoneIndex(cellCount, { emptyV, fullV, chargedV }) {
-  // The last argument of MIN and MAX keeps them scalar functions for a single cell.
-  const sums = CELL_COLUMNS.slice(0, cellCount).map(column => `${column}_sum`);
+  // With one argument MIN and MAX are aggregates, so the first cell is passed twice. A constant
+  // would not do: SQLite miscompiles one that is the 33rd argument.
+  const sums = [CELL_COLUMNS[0], ...CELL_COLUMNS.slice(0, cellCount)].map(
+    column => `${column}_sum`,
+  );
   return `CASE
     WHEN pack_mv_sum >= ${formatPackMv(fullV, cellCount)} * pack_mv_weight
-      OR MAX(${sums}, 0) >= ${formatPackMv(chargedV, 1)} * pack_mv_weight THEN 2
-    WHEN MIN(${sums}, pack_mv_sum) < ${formatPackMv(
-    emptyV,
-    1,
-  )} * pack_mv_weight THEN 0
+      OR MAX(${sums}) >= ${formatPackMv(chargedV, 1)} * pack_mv_weight THEN 2
+    WHEN MIN(${sums}) < ${formatPackMv(emptyV, 1)} * pack_mv_weight THEN 0
     ELSE 1 END`;
 }
 
 /** Reads what Battery health needs from the rollups of both sources. */
 export function createHealthRepository(database) {
   return {
-    /** Resolves with the newest cell count and the highest hourly means in `range`, or with null without history. */
-    async loadOverview(deviceKey, range) {
-      const fromClause = `FROM history_rollup
-        WHERE ${matchLevel(deviceKey, HOUR_MS)}
-          AND ${matchRange('bucket_ts', range)}`;
+    /** Resolves with the newest cell count, or with null without history. */
+    async loadCellCount(deviceKey) {
       const hasCells = CELL_COLUMNS.map(column => `(${column}_weight NOTNULL)`);
       const [row] = await database.executeSql(
-        `SELECT MAX(pack_mv_sum / pack_mv_weight) AS pack_mv,
-          MAX(ABS(current_ma_sum / current_ma_weight)) AS current_ma,
-          (SELECT ${hasCells.join(' + ')} ${fromClause}
-            ORDER BY bucket_ts DESC LIMIT 1) AS cell_count
-        ${fromClause}`,
+        `SELECT ${hasCells.join(' + ')} AS cell_count
+        FROM history_rollup WHERE ${matchLevel(deviceKey, FINEST_LEVEL_MS)}
+        ORDER BY bucket_ts DESC LIMIT 1`,
       );
-      return row.cell_count === null
-        ? null
-        : {
-            cellCount: row.cell_count,
-            maxPackV: row.pack_mv / 1000,
-            maxCurrentA: row.current_ma === null ? null : row.current_ma / 1000,
-          };
+      return row?.cell_count ?? null;
+    },
+
+    /** Resolves with the highest hourly means of the cell voltage and of the current's magnitude; 0 if unknown. */
+    async loadPeaks(deviceKey, range, cellCount) {
+      const [row] = await database.executeSql(
+        `SELECT MAX(pack_mv_sum / pack_mv_weight) AS pack_mv,
+          MAX(ABS(current_ma_sum / current_ma_weight)) AS current_ma
+        ${selectRollups(deviceKey, HOUR_MS, range)} AND ${matchCellCount(
+          cellCount,
+        )}`,
+      );
+      return {
+        maxCellV: row.pack_mv / cellCount / 1000,
+        maxCurrentA: row.current_ma / 1000,
+      };
     },
 
     /** @returns {Promise<import('../types/health').CellBin[]>} */
@@ -79,9 +90,8 @@ export function createHealthRepository(database) {
           SUM(pack_mv_weight) AS duration_s,
           TOTAL(current_ma_sum) / SUM(current_ma_weight) AS mean_current_ma,
           ${columns.map(column => `TOTAL(${column}_sum) AS ${column}`)}
-        FROM history_rollup
-        WHERE ${matchLevel(deviceKey, FINEST_LEVEL_MS)}
-          AND ${matchRange('bucket_ts', range)} AND ${matchCellCount(cellCount)}
+        ${selectRollups(deviceKey, FINEST_LEVEL_MS, range)}
+          AND ${matchCellCount(cellCount)}
         GROUP BY zone, soc_band, is_at_rest, current_band`,
       );
       return rows.map(row => ({

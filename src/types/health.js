@@ -38,7 +38,7 @@
 
 /**
  * @typedef {object} HealthReport
- * @property {number|null} cellCount Null without history in the period.
+ * @property {number|null} cellCount Null without history.
  * @property {import('./battery').Chemistry|null} chemistry The confirmed or else the suggested one.
  * @property {number} recordedS
  * @property {number|null} lastFullChargeTs

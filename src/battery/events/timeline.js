@@ -19,11 +19,18 @@ const getMaximum = values =>
 const getReportDelayMs = ({ source, intervalS }) =>
   source === 'logger' ? intervalS * SECOND_MS + MAX_CLOCK_SKEW_MS : 0;
 
-/** A record's MOSFET state comes from a single frame, so it needs a second record. */
-const isConfirmed = span =>
-  !isMosfetKind(span.kind) ||
-  span.source === 'phone' ||
-  span.lastTs > span.startTs;
+/** A record's MOSFET state comes from a single frame, so it needs a second record or an alarm in the same one. */
+function selectConfirmedSpans(spans) {
+  const alarmTimes = new Set(
+    spans
+      .filter(({ kind }) => !isMosfetKind(kind))
+      .flatMap(({ startTs, lastTs }) => [startTs, lastTs]),
+  );
+  return spans.filter(
+    ({ source, startTs, lastTs }) =>
+      source === 'phone' || lastTs > startTs || alarmTimes.has(startTs),
+  );
+}
 
 /** Groups spans, in ascending order of `startTs`, into one array an entry. */
 function groupSpans(spans) {
@@ -129,9 +136,9 @@ function attachMosfetEntries(entries) {
  * @returns {import('../../types/events').TimelineEntry[]}
  */
 export function buildTimeline(spans, ongoingSpans) {
-  const sortedSpans = spans
-    .filter(isConfirmed)
-    .sort((first, second) => first.startTs - second.startTs);
+  const sortedSpans = selectConfirmedSpans(spans).sort(
+    (first, second) => first.startTs - second.startTs,
+  );
   const entries = groupSpans(sortedSpans).map(group =>
     createEntry(group, ongoingSpans),
   );

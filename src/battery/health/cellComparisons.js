@@ -38,7 +38,10 @@ function selectHeaviestBins(bins, sign) {
 export function compareCellsByCondition(bins, extraMohm) {
   const selectZone = zone => bins.filter(bin => bin.zone === zone);
   return {
-    rest: compareCells(bins.filter(bin => bin.isAtRest)),
+    // Near empty even healthy cells drift apart.
+    rest: compareCells(
+      bins.filter(bin => bin.isAtRest && bin.zone !== 'empty'),
+    ),
     load:
       compareCells(selectHeaviestBins(bins, -1)) ??
       compareCells(selectHeaviestBins(bins, 1)),

@@ -4,14 +4,14 @@ const CHECKS_BY_FINDING_KIND = {
   imbalance: ['balance'],
   capacity: ['capacity'],
   capacityOrResistance: ['capacity'],
-  unexplained: ['balance', 'capacity'],
+  unexplained: ['balance'],
 };
 
 function getState(isFlagged, hasData) {
-  if (isFlagged) {
-    return 'flagged';
+  if (!hasData) {
+    return 'needed';
   }
-  return hasData ? 'passed' : 'needed';
+  return isFlagged ? 'flagged' : 'passed';
 }
 
 /**

@@ -14,7 +14,6 @@ const CURRENT_BAND_COUNT = 4;
 const MIN_CURRENT_BAND_A = 1;
 
 const EMPTY_REPORT = {
-  cellCount: null,
   chemistry: null,
   recordedS: 0,
   lastFullChargeTs: null,
@@ -29,14 +28,14 @@ export function createHealthService({
 }) {
   const repository = createHealthRepository(database);
 
-  async function resolveChemistry(device, { maxPackV, cellCount }) {
+  async function resolveChemistry(device, maxCellV) {
     if (device.chemistry !== null) {
       return device.chemistry;
     }
     const settings = await settingsService.getStoredSettings(device.id);
     return suggestChemistry({
       values: settings?.values,
-      cellV: [maxPackV / cellCount],
+      cellV: [maxCellV],
     });
   }
 
@@ -46,13 +45,17 @@ export function createHealthService({
       const device = deviceService.getDevice(deviceId);
       const toTs = clock.now() + 1;
       const range = { fromTs: toTs - ANALYSIS_PERIOD_MS, toTs };
-      const overview = await repository.loadOverview(device.key, range);
-      if (overview === null || overview.cellCount === 0) {
-        return { ...EMPTY_REPORT, cellCount: overview?.cellCount ?? null };
+      const cellCount = await repository.loadCellCount(device.key);
+      if (!cellCount) {
+        return { ...EMPTY_REPORT, cellCount };
       }
 
-      const { cellCount, maxCurrentA } = overview;
-      const chemistry = await resolveChemistry(device, overview);
+      const { maxCellV, maxCurrentA } = await repository.loadPeaks(
+        device.key,
+        range,
+        cellCount,
+      );
+      const chemistry = await resolveChemistry(device, maxCellV);
       if (chemistry === null) {
         return { ...EMPTY_REPORT, cellCount };
       }

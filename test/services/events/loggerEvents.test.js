@@ -93,6 +93,12 @@ test('a MOSFET that is off during an alarm is part of that entry', async () => {
   ]);
 });
 
+test('a MOSFET that flaps with an alarm is part of that entry', async () => {
+  expect(await importPattern('.BB.B..B.')).toMatchObject([
+    { occurrenceCount: 3, mosfetKinds: ['chargeOff'] },
+  ]);
+});
+
 test('a MOSFET that stays off after the alarm has its own entry', async () => {
   const entries = await importPattern('.BBMMMMM.');
 
