@@ -12,13 +12,14 @@ import { createStore } from './src/store/createStore';
 
 /** @param {{platformAdapters: import('./src/types/platform').PlatformAdapters}} props */
 export default function App({ platformAdapters }) {
-  const [store] = useState(() => createStore(createServices(platformAdapters)));
+  const createAppStore = () => createStore(createServices(platformAdapters));
+  const [store, setStore] = useState(createAppStore);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PlatformContext value={platformAdapters}>
           <StoreProvider store={store}>
-            <AppShell />
+            <AppShell onRestart={() => setStore(createAppStore())} />
           </StoreProvider>
         </PlatformContext>
       </SafeAreaProvider>

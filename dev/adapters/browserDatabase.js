@@ -17,7 +17,7 @@ export async function openBrowserDatabase() {
   async function saveFile() {
     saveTimerId = null;
     const stream = await fileHandle.createWritable();
-    await stream.write(connection.export());
+    await stream.write(database.getConnection().export());
     await stream.close();
   }
 
@@ -36,5 +36,7 @@ export async function openBrowserDatabase() {
       scheduleSave();
       return database.executeBatch(statements);
     },
+    // Unlike a phone, the preview does not keep the old file.
+    switchToNewFile: database.switchToNewFile,
   };
 }

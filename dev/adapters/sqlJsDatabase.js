@@ -19,13 +19,16 @@ const PARAMETER_BINDERS = {
 };
 
 /**
- * Creates a Database over an open sql.js connection. Statements use anonymous `?` placeholders.
+ * Creates a Database over an open sql.js connection, which `getConnection` returns until a new file replaces it.
+ * Statements use anonymous `?` placeholders.
  *
- * @param {object} connection
+ * @param {object} firstConnection
  * @param {'android'|'ios'} platform
  * @returns {import('../../src/types/platform').Database}
  */
-export function createSqlJsDatabase(connection, platform = 'android') {
+export function createSqlJsDatabase(firstConnection, platform = 'android') {
+  let connection = firstConnection;
+
   function runStatement(text, parameters = []) {
     const { sql, values } = PARAMETER_BINDERS[platform](text, parameters);
     const statement = connection.prepare(sql);
@@ -56,5 +59,11 @@ export function createSqlJsDatabase(connection, platform = 'android') {
         throw error;
       }
     },
+
+    async switchToNewFile() {
+      connection = new connection.constructor();
+    },
+
+    getConnection: () => connection,
   };
 }

@@ -1,16 +1,23 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import {
+  dismissCorruptionNotice,
   selectStartup,
   startServices,
   stopServices,
+  switchToNewDatabase,
 } from '../store/slices/startupSlice';
 import useBoundActions from './useBoundActions';
 
-const ACTIONS = { startServices, stopServices };
+const ACTIONS = {
+  dismissCorruptionNotice,
+  startServices,
+  stopServices,
+  switchToNewDatabase,
+};
 
-/** Runs the services while the calling component is mounted. */
-export default function useStartup() {
+/** Runs the services while the calling component is mounted. Calls `onRestart` once the database is replaced. */
+export default function useStartup(onRestart) {
   const actions = useBoundActions(ACTIONS);
 
   useEffect(() => {
@@ -21,5 +28,11 @@ export default function useStartup() {
   return {
     ...useSelector(selectStartup),
     retryStartup: () => actions.startServices(),
+    dismissCorruptionNotice: () => actions.dismissCorruptionNotice(),
+    async replaceDatabase() {
+      if (await actions.switchToNewDatabase()) {
+        onRestart();
+      }
+    },
   };
 }

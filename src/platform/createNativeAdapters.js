@@ -25,7 +25,7 @@ export function createNativeAdapters() {
       monospace: require('../../assets/fonts/JetBrainsMono-Regular.ttf'),
     },
     clock: systemClock,
-    database: createDatabase(),
+    database: createDatabase(AsyncStorage),
     DateTimePicker:
       Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
     fileSystem,

@@ -3,6 +3,7 @@ import { createDemoTransport } from '../simulator/demoTransport';
 import { createBankService } from './banks/bankService';
 import { createBluetoothService } from './connection/bluetoothService';
 import { createConnectionService } from './connection/connectionService';
+import { createDatabaseService } from './databaseService';
 import { createDeviceService } from './devices/deviceService';
 import { createScanService } from './devices/scanService';
 import { createDiagnosticsService } from './diagnostics/diagnosticsService';
@@ -43,12 +44,15 @@ const SERVICE_FACTORIES = {
  * @param {import('../types/platform').PlatformAdapters} platformAdapters
  */
 export function createServices(platformAdapters) {
-  const { clock, database } = platformAdapters;
+  const { clock } = platformAdapters;
+  const databaseService = createDatabaseService(platformAdapters.database);
+  const { database } = databaseService;
   const demoTransport = createDemoTransport({ clock });
-  const services = {};
+  const services = { databaseService };
   for (const [name, createService] of Object.entries(SERVICE_FACTORIES)) {
     services[name] = createService({
       ...platformAdapters,
+      database,
       demoTransport,
       ...services,
     });

@@ -74,6 +74,7 @@
  * @typedef {object} Database
  * @property {(sql: string, parameters?: Array<number|string|null>) => Promise<object[]>} executeSql Resolves with the rows.
  * @property {(statements: Statement[]) => Promise<void>} executeBatch One transaction: all or nothing.
+ * @property {() => Promise<void>} switchToNewFile Continues in an empty file, in later launches too. The old file is kept.
  */
 
 /** @typedef {[sql: string, parameters?: Array<number|string|null>]} Statement */

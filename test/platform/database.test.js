@@ -1,20 +1,28 @@
 import { migrateDatabase } from '../../src/database/migrations';
 import { DATABASE_VARIANTS } from '../support/testDatabase';
+import { createPreferenceStorage } from '../support/testPhone';
 import { createFakeSqlite } from './fakes/sqliteModule';
 
 describe.each(DATABASE_VARIANTS)('on $engine SQLite, $platform', variant => {
   let nativeModule;
+  let preferenceStorage;
   let database;
+
+  function launchAdapter() {
+    // The library keeps its open connections in module state.
+    jest.isolateModules(() => {
+      const { createDatabase } = require('../../src/platform/database');
+      database = createDatabase(preferenceStorage);
+    });
+  }
 
   beforeEach(async () => {
     nativeModule = await createFakeSqlite(variant);
     jest.doMock('react-native', () => ({
       NativeModules: { SQLite: nativeModule },
     }));
-    // The library keeps its open connections in module state.
-    jest.isolateModules(() => {
-      database = require('../../src/platform/database').createDatabase();
-    });
+    preferenceStorage = createPreferenceStorage();
+    launchAdapter();
   });
 
   const createTable = () =>
@@ -26,7 +34,7 @@ describe.each(DATABASE_VARIANTS)('on $engine SQLite, $platform', variant => {
     await Promise.all([createTable(), selectPacks()]);
     expect(
       nativeModule.open.mock.calls.map(([options]) => options),
-    ).toMatchObject([{ name: 'cellvane.db', dblocation: 'nosync' }]);
+    ).toMatchObject([{ name: 'cellvane-1.db', dblocation: 'nosync' }]);
   });
 
   it('returns the rows that a batch committed', async () => {
@@ -58,6 +66,21 @@ describe.each(DATABASE_VARIANTS)('on $engine SQLite, $platform', variant => {
     expect(await selectPacks()).toEqual([{ name: 'Renamed' }]);
     expect(await database.executeSql('PRAGMA user_version')).toEqual([
       { user_version: 1 },
+    ]);
+  });
+
+  it('opens another file after switchToNewFile, in the next launch too', async () => {
+    await database.executeSql('SELECT 1');
+
+    await database.switchToNewFile();
+    await database.executeSql('SELECT 1');
+    launchAdapter();
+    await database.executeSql('SELECT 1');
+
+    expect(nativeModule.open.mock.calls.map(([{ name }]) => name)).toEqual([
+      'cellvane-1.db',
+      'cellvane-2.db',
+      'cellvane-2.db',
     ]);
   });
 

@@ -20,7 +20,7 @@ function createAppState() {
   };
 }
 
-function createPreferenceStorage() {
+export function createPreferenceStorage() {
   const items = new Map();
   return {
     getItem: async key => items.get(key) ?? null,

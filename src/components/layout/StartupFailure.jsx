@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import FailureView from './FailureView';
+import DatabaseFailure from './DatabaseFailure';
 
-export default function StartupFailure({ errorCode, onRetry }) {
+/** A database from a newer release is intact, so it is not offered for replacement. */
+export default function StartupFailure({ errorCode, onRetry, onReplace }) {
   const { t } = useTranslation();
   return (
-    <FailureView
-      icon="database-alert-outline"
-      title={t(`startup.${errorCode}.title`)}
-      message={t(`startup.${errorCode}.message`)}
+    <DatabaseFailure
+      errorCode={errorCode}
       action={{ label: t('common.retry'), onPress: onRetry }}
+      onReplace={errorCode === 'databaseTooNew' ? undefined : onReplace}
     />
   );
 }

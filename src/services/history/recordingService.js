@@ -1,6 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 import { floorTs } from '../../utils/timeRange';
 import { HOUR_MS, SECOND_MS } from '../../utils/timing';
+import { isCorruptionError } from '../databaseService';
 
 /** A failure this long after the previous one is reported again. */
 const FAILURE_REPORT_PAUSE_MS = HOUR_MS;
@@ -57,9 +58,12 @@ export function createRecordingService({
         state.lastTs = null;
         state.isInterrupted ||= isInterrupted;
       }
-    } catch {
+    } catch (error) {
       state.isInterrupted ||= isInterrupted;
-      reportFailure(device.id);
+      // databaseService reports corruption.
+      if (!isCorruptionError(error)) {
+        reportFailure(device.id);
+      }
     }
   }
 

@@ -1,4 +1,5 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { showSaveFailure } from './toastSlice';
 
 export const startServices = createAsyncThunk(
   'startup/start',
@@ -11,21 +12,52 @@ export const startServices = createAsyncThunk(
 export const stopServices = () => (dispatch, getState, services) =>
   services.stop();
 
+/** Resolves with true, or with false after a reported failure. */
+export const switchToNewDatabase =
+  () =>
+  async (dispatch, getState, { databaseService }) => {
+    try {
+      await databaseService.switchToNewFile();
+      return true;
+    } catch {
+      dispatch(showSaveFailure());
+      return false;
+    }
+  };
+
+/** `corruptionNotice` goes from `none` to `visible` to `dismissed`, so it appears once a launch. */
 const startupSlice = createSlice({
   name: 'startup',
-  initialState: { isReady: false, errorCode: null },
-  reducers: {},
+  initialState: { isReady: false, errorCode: null, corruptionNotice: 'none' },
+  reducers: {
+    corruptionFound(state) {
+      if (state.corruptionNotice === 'none') {
+        state.corruptionNotice = 'visible';
+      }
+    },
+    dismissCorruptionNotice(state) {
+      state.corruptionNotice = 'dismissed';
+    },
+  },
   extraReducers: builder =>
     builder
-      .addCase(startServices.fulfilled, () => ({
-        isReady: true,
-        errorCode: null,
-      }))
+      .addCase(startServices.fulfilled, state => {
+        state.isReady = true;
+        state.errorCode = null;
+      })
       .addCase(startServices.rejected, (state, { error }) => {
         state.errorCode =
           error.code === 'databaseTooNew' ? error.code : 'databaseUnreadable';
       }),
 });
+
+export const { dismissCorruptionNotice } = startupSlice.actions;
+
+export function subscribeToServices({ databaseService }, dispatch) {
+  databaseService.on('corrupted', () =>
+    dispatch(startupSlice.actions.corruptionFound()),
+  );
+}
 
 export const selectStartup = state => state.startup;
 

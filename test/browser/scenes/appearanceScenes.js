@@ -40,9 +40,24 @@ export const SCENES = [
     name: 'appearance-startup-failure',
     prepare: ({ platformAdapters }) =>
       platformAdapters.database.executeSql('DROP TABLE device'),
-    async run({ t, waitForText, capture }) {
+    async run({ t, tap, waitForText, capture }) {
       await waitForText(t('startup.databaseUnreadable.title'));
       await capture('startup-failure');
+      await tap(t('startup.replace.action'));
+      await capture('startup-failure-replace');
+    },
+  },
+  {
+    name: 'appearance-database-corrupt',
+    seed: { devices: DEVICES },
+    prepare({ platformAdapters }) {
+      platformAdapters.database.executeBatch = async () => {
+        throw new Error('database disk image is malformed');
+      };
+    },
+    async run({ t, waitForText, capture }) {
+      await waitForText(t('startup.databaseCorrupt.title'));
+      await capture('database-corrupt');
     },
   },
 ];
