@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import LoadFailureMessage from '../../components/common/LoadFailureMessage';
 import SkeletonBlocks from '../../components/common/SkeletonBlocks';
 import StateMessage from '../../components/common/StateMessage';
 import EventTimeline from '../../components/events/EventTimeline';
@@ -27,12 +28,9 @@ export default function EventsScreen({ navigation, route }) {
   function renderContent() {
     if (hasFailed) {
       return (
-        <StateMessage
-          isError
-          icon="database-alert-outline"
-          title={t('events.error.title')}
-          message={t('events.error.message')}
-          action={{ label: t('common.retry'), onPress: reloadTimeline }}
+        <LoadFailureMessage
+          title={t('events.loadFailed')}
+          onRetry={reloadTimeline}
         />
       );
     }

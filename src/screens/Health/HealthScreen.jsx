@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import LoadFailureMessage from '../../components/common/LoadFailureMessage';
 import SkeletonBlocks from '../../components/common/SkeletonBlocks';
-import StateMessage from '../../components/common/StateMessage';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
 import useHealthReport from '../../hooks/useHealthReport';
@@ -23,12 +23,9 @@ export default function HealthScreen({ navigation, route }) {
   function renderContent() {
     if (hasFailed) {
       return (
-        <StateMessage
-          isError
-          icon="database-alert-outline"
-          title={t('health.error.title')}
-          message={t('health.error.message')}
-          action={{ label: t('common.retry'), onPress: reloadReport }}
+        <LoadFailureMessage
+          title={t('health.loadFailed')}
+          onRetry={reloadReport}
         />
       );
     }
