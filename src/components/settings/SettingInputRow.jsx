@@ -1,8 +1,10 @@
+import { useContext, useRef } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, SPACING } from '../../config/theme/dimensions';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import ThemedText from '../common/ThemedText';
+import { FocusedFieldContext } from './FieldScrollView';
 
 const INPUT_WIDTH = 116;
 const MIN_LABEL_WIDTH = 120;
@@ -28,10 +30,12 @@ export default function SettingInputRow({
   const { colors, dark } = useTheme();
   const styles = useThemedStyles(createStyles);
   const { fontScale } = useWindowDimensions();
+  const setFocusedField = useContext(FocusedFieldContext);
+  const container = useRef(null);
   const inputWidth = INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
-    <View style={styles.container}>
+    <View ref={container} collapsable={false} style={styles.container}>
       <View style={styles.row}>
         <View
           style={[styles.texts, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
@@ -65,6 +69,8 @@ export default function SettingInputRow({
           style={[styles.input, { width: inputWidth }]}
           contentStyle={styles.inputText}
           onChangeText={onChangeText}
+          onFocus={() => setFocusedField(container.current)}
+          onBlur={() => setFocusedField(null)}
         />
       </View>
       {error ? (

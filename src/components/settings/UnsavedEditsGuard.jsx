@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import ConfirmationSheet from '../layout/ConfirmationSheet';
 
 /** Asks before the screen is left while `hasEdits` is true. `message` replaces the text about BMS settings. */
@@ -8,7 +9,11 @@ export default function UnsavedEditsGuard({ hasEdits, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(hasEdits, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasEdits, ({ data }) => {
+    // A sheet does not move above a keyboard that was open before it.
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   function leaveScreen() {
     setBlockedAction(null);

@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { getSupportedDefinitions } from '../../battery/writePlan';
 import ActionButton from '../../components/common/ActionButton';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import ChemistryRow from '../../components/settings/ChemistryRow';
 import EditorFooter from '../../components/settings/EditorFooter';
+import FieldScrollView from '../../components/settings/FieldScrollView';
 import GroupTabs from '../../components/settings/GroupTabs';
 import SettingsGroup from '../../components/settings/SettingsGroup';
 import UnsavedEditsGuard from '../../components/settings/UnsavedEditsGuard';
 import WriteBlockNotice from '../../components/settings/WriteBlockNotice';
 import WriteSheet from '../../components/settings/WriteSheet';
-import { SPACING } from '../../config/theme/dimensions';
-import useContentStyle from '../../hooks/useContentStyle';
+import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import useSettingsForm from '../../hooks/useSettingsForm';
+
+/** In a lower window, as on a phone in landscape, the keyboard leaves room for only one field. */
+const MIN_FULL_LAYOUT_HEIGHT = 480;
 
 /** Lists the groups that have a supported setting, each marked if it holds an invalid or edited value. */
 function createTabs(definitions, { changes, issues }) {
@@ -37,7 +40,8 @@ export default function SettingsEditor({
 }) {
   const { t } = useTranslation();
   const { settings, blockReason } = deviceSettings;
-  const contentStyle = useContentStyle();
+  const { height } = useWindowDimensions();
+  const isFieldOnly = useIsKeyboardVisible() && height < MIN_FULL_LAYOUT_HEIGHT;
   const form = useSettingsForm(settings);
   const [group, setGroup] = useState('voltage');
   const [request, setRequest] = useState(null);
@@ -73,7 +77,8 @@ export default function SettingsEditor({
     <ScreenLayout
       isScrollable={false}
       footer={
-        isEditing && (
+        isEditing &&
+        !isFieldOnly && (
           <EditorFooter
             changeCount={form.changes.length}
             invalidCount={invalidCount}
@@ -85,17 +90,14 @@ export default function SettingsEditor({
       }
       {...layoutProps}
     >
-      <GroupTabs
-        tabs={createTabs(definitions, form)}
-        selectedGroup={group}
-        onSelect={setGroup}
-      />
-      <ScrollView
-        key={group}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, contentStyle]}
-      >
+      {!isFieldOnly && (
+        <GroupTabs
+          tabs={createTabs(definitions, form)}
+          selectedGroup={group}
+          onSelect={setGroup}
+        />
+      )}
+      <FieldScrollView key={group}>
         {blockReason && (
           <WriteBlockNotice
             reason={blockReason}
@@ -121,7 +123,7 @@ export default function SettingsEditor({
             onPress={deviceSettings.refreshSettings}
           />
         )}
-      </ScrollView>
+      </FieldScrollView>
       {request && (
         <WriteSheet
           deviceSettings={deviceSettings}
@@ -133,5 +135,3 @@ export default function SettingsEditor({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: SPACING.md } });
