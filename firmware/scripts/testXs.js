@@ -5,6 +5,7 @@ import { spawn } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import { fileURLToPath } from 'node:url';
+import { TextDecoder } from 'node:util';
 import vm from 'node:vm';
 import { xsnap } from '@agoric/xsnap';
 import { buildSync } from 'esbuild';
