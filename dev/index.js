@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { Dimensions } from 'react-native';
 import { systemClock } from '../src/platform/systemClock';
 import { createBrowserAdapters } from './adapters/browserAdapters';
-import { addDevLogger } from './devices/devLogger';
+import { addPreviewLogger } from './devices/devLogger';
 import { createReplayPeripheral } from './devices/replayPeripheral';
 import { createSimulatedEnvironment } from './devices/simulatedEnvironment';
 import { seedStorage } from './seedStorage';
@@ -57,7 +57,7 @@ async function createPreview() {
 
   return {
     environment,
-    logger: addDevLogger(environment, { clock: systemClock }),
+    logger: addPreviewLogger(environment, { clock: systemClock }),
     platformAdapters,
     seedStorage: seed => seedStorage(platformAdapters, seed),
     setFontScale(fontScale) {

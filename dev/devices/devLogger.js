@@ -1,7 +1,7 @@
 import { createSimulatedLogger } from '../../src/simulator/simulatedLogger';
 import { createSimulatedCard } from '../../src/simulator/simulatedStorage';
 import { floorTs } from '../../src/utils/timeRange';
-import { MINUTE_MS } from '../../src/utils/timing';
+import { MINUTE_MS, SECOND_MS } from '../../src/utils/timing';
 import { BMS_PRESETS } from './presets';
 
 export const LOGGER_BLE_ID = '24:58:7C:C3:11:05';
@@ -15,6 +15,9 @@ export const LOGGER_DEVICE = {
   model: null,
   serialNumber: null,
 };
+
+const RECORD_COUNT = 2000;
+const PREVIEW_INTERVAL_S = 300;
 
 const { name, serialNumber, getReading } = BMS_PRESETS.JK02_32S;
 
@@ -43,7 +46,7 @@ export function addDevLogger(environment, { clock, history, ...options }) {
       history === null
         ? null
         : {
-            recordCount: 2000,
+            recordCount: RECORD_COUNT,
             getReading,
             // On whole minutes, the records after a reload are duplicates of those already synced.
             endTs: floorTs(clock.now(), MINUTE_MS),
@@ -74,4 +77,38 @@ export function addDevLogger(environment, { clock, history, ...options }) {
       }
     },
   };
+}
+
+/**
+ * `addDevLogger` for the preview. Its cable is plugged in at the first connection, which adds the
+ * 2,000th record, so that the Logger screen opens on a recording logger with an exact count.
+ */
+export function addPreviewLogger(environment, { clock }) {
+  let isFirstConnection = true;
+
+  function addPeripheral(peripheral) {
+    function connect(central) {
+      if (isFirstConnection) {
+        isFirstConnection = false;
+        logger.setCablePlugged(true);
+        // A restart polls the BMS at once.
+        logger.restart();
+      }
+      return peripheral.connect(central);
+    }
+    environment.addPeripheral({ ...peripheral, connect });
+  }
+
+  const logger = addDevLogger(
+    { ...environment, addPeripheral },
+    {
+      clock,
+      config: { ...LOGGER_CONFIG, intervalS: PREVIEW_INTERVAL_S },
+      history: {
+        recordCount: RECORD_COUNT - 1,
+        endTs: floorTs(clock.now(), PREVIEW_INTERVAL_S * SECOND_MS),
+      },
+    },
+  );
+  return logger;
 }

@@ -15,7 +15,7 @@ const TOGGLES = {
   'Permission denied': ({ faults }, isOn) =>
     faults.setPermission(isOn ? 'denied' : 'granted'),
   'Logger card removed': ({ logger }, isOn) => logger.setCardInserted(!isOn),
-  'Logger cable plugged in': ({ logger }, isOn) => logger.setCablePlugged(isOn),
+  'Logger cable unplugged': ({ logger }, isOn) => logger.setCablePlugged(!isOn),
 };
 
 const BUTTONS = {

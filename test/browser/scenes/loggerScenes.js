@@ -88,13 +88,13 @@ export const SCENES = [
     seed: {
       devices: [{ ...HOUSE, bleId: 'uuid', autoConnect: false }, LOGGER_DEVICE],
     },
-    prepare: ({ logger }) => logger.powerOff(),
+    prepare: ({ environment }) => environment.faults.setInRange(false),
     async run(driver) {
-      const { t, tap, capture, waitForText } = driver;
+      const { t, tap, capture, waitForText, injectFault } = driver;
       await openLogger(driver);
       await waitForText(t('logger.unreachable.title'));
       await capture('logger-never-reached');
-      await callLogger(driver, 'restart');
+      await injectFault('setInRange', true);
       await tap(t('common.retry'));
       await tap(t('logger.recording.linkMode'));
       await callLogger(driver, 'pressButton');

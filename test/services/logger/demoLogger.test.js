@@ -1,6 +1,9 @@
-import { DEMO_DEVICE_ID } from '../../../src/config/devices';
+import {
+  DEMO_DEVICE_ID,
+  DEMO_HISTORY_DURATION_MS,
+} from '../../../src/config/devices';
 import { getDemoReading } from '../../../src/simulator/demoPack';
-import { MINUTE_MS } from '../../../src/utils/timing';
+import { DAY_MS, MINUTE_MS } from '../../../src/utils/timing';
 import { createLoggerFixture } from '../../support/loggerFixture';
 import { waitForResult } from '../../support/loggerHarness';
 
@@ -31,5 +34,18 @@ describe('the demo logger', () => {
       2,
     );
     expect(environment.getUsage()).toEqual(usage);
+  });
+
+  it('adds days that the demo battery’s history does not have', async () => {
+    const { clock, deviceService, historyService, loggerService } =
+      await createLoggerFixture({ history: null });
+    await deviceService.setDemoMode(true);
+
+    await waitForResult(clock, loggerService.syncLogger(DEMO_DEVICE_ID));
+
+    const { firstTs } = await historyService.loadExtent(DEMO_DEVICE_ID);
+    expect(clock.now() - firstTs).toBeGreaterThan(
+      DEMO_HISTORY_DURATION_MS + 5 * DAY_MS,
+    );
   });
 });
