@@ -7,6 +7,7 @@ import {
   eraseLog,
   reconnectLogger,
   releaseBmsForScan,
+  resyncLogger,
   selectLoggerState,
   syncLogger,
   watchLogger,
@@ -26,6 +27,7 @@ export default function useLogger(loggerId) {
     () => ({
       reconnect: () => dispatch(reconnectLogger(loggerId)),
       sync: () => dispatch(syncLogger(loggerId)),
+      resync: () => dispatch(resyncLogger(loggerId)),
       configure: changes => dispatch(configureLogger(loggerId, changes)),
       eraseLog: () => dispatch(eraseLog(loggerId)),
       answerPrompt: answer => dispatch(answerPrompt(loggerId, answer)),

@@ -53,6 +53,7 @@ export function createConfigStore(keyValueStorage) {
         deviceId === currentTarget?.deviceId &&
         address === currentTarget.address;
       const targetId = stored.targetId + (isSameTarget ? 0 : 1);
+      // The serial number that the BMS reported takes precedence over the phone's.
       const knownSerialNumber = isSameTarget
         ? currentTarget.serialNumber
         : null;
@@ -60,7 +61,7 @@ export function createConfigStore(keyValueStorage) {
         deviceId,
         name,
         address,
-        serialNumber: serialNumber ?? knownSerialNumber,
+        serialNumber: knownSerialNumber ?? serialNumber,
       };
       keyValueStorage.set(getTargetKey(targetId), target);
       keyValueStorage.set(CONFIG_KEY, { linkMode, intervalS, targetId });

@@ -36,6 +36,7 @@
  * @property {number} skippedCount Records that the user chose to leave out.
  * @property {number} estimatedCount
  * @property {number} expiredCount Records older than the retention period.
+ * @property {{fromTs: number, toTs: number}|null} timeRange The times of the oldest and the newest stored record.
  */
 
 /**

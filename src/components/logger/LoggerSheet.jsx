@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { isOtherBms } from '../../battery/targetMatching';
 import { SPACING } from '../../config/theme/dimensions';
 import useDevices from '../../hooks/useDevices';
 import useFormatter from '../../hooks/useFormatter';
@@ -46,6 +47,10 @@ export default function LoggerSheet({
       .map(device => ({
         value: device.id,
         label: getDeviceLabel(device, devices),
+        description:
+          state.prompt?.target && isOtherBms(state.prompt.target, device)
+            ? t('logger.prompts.battery.otherSerialNumber')
+            : undefined,
       })),
     addBatteryButton: {
       variant: 'tonal',

@@ -18,7 +18,9 @@ import { SPACING } from '../../config/theme/dimensions';
 import useDevices from '../../hooks/useDevices';
 import useLogger from '../../hooks/useLogger';
 import { getDeviceLabel } from '../../utils/deviceLabel';
+import { HOUR_MS, SECOND_MS } from '../../utils/timing';
 
+const MIN_HISTORY_RANGE_MS = HOUR_MS;
 const SKELETON_HEIGHTS = [160, 110, 220];
 const DOT_COLORS = {
   idle: 'outline',
@@ -52,7 +54,15 @@ export default function LoggerDetails({ logger, name }) {
     if (battery !== undefined) {
       selectDevice(battery.id);
     }
-    navigation.popTo('Tabs', { screen: 'History' });
+    const { fromTs, toTs } = summary.timeRange;
+    navigation.popTo('Tabs', {
+      screen: 'History',
+      params: {
+        fromTs: Math.min(fromTs, toTs - MIN_HISTORY_RANGE_MS),
+        // A range excludes its end.
+        toTs: toTs + SECOND_MS,
+      },
+    });
   }
 
   function openDevices() {
@@ -114,6 +124,12 @@ export default function LoggerDetails({ logger, name }) {
               onChange={type => setChoice({ type })}
             />
           </ColumnGrid>
+          <ActionButton
+            variant="text"
+            label={t('logger.sync.restart')}
+            disabled={state.operationType === 'sync'}
+            onPress={actions.resync}
+          />
           <ActionButton
             variant="dangerText"
             label={t('logger.erase.action')}

@@ -112,6 +112,11 @@ export function createLoggerController(
     }
   }
 
+  const runSync = ({ isFromStart }) =>
+    runOperation('sync', null, context =>
+      syncLog({ ...context, isFromStart, onProgress: reportProgress }),
+    );
+
   const subscriptions = [
     link.on('status', store.setStatus),
     link.on('connecting', () => updateState({ linkState: 'connecting' })),
@@ -171,10 +176,8 @@ export function createLoggerController(
       connect({ shouldPrompt: true });
     },
 
-    sync: () =>
-      runOperation('sync', null, context =>
-        syncLog({ ...context, onProgress: reportProgress }),
-      ),
+    sync: () => runSync({ isFromStart: false }),
+    resync: () => runSync({ isFromStart: true }),
     configure: changes =>
       runSetup(context => configureLogger(context, changes)),
     erase: () => runSetup(eraseLog),

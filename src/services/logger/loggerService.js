@@ -1,4 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
+import { isOtherBms } from '../../battery/targetMatching';
 import { createLoggerRepository } from '../../database/loggerRepository';
 import { createDemoLoggerTransport } from '../../simulator/demoLogger';
 import { createLoggerController } from './loggerController';
@@ -23,13 +24,18 @@ export function createLoggerService(dependencies) {
   let storedStates = new Map();
   let unsubscribeFromDevices = null;
 
+  /** The user can assign another BMS's records to a battery, but never its live values. */
   function getLinksByBatteryId() {
     const linksByBatteryId = new Map();
     for (const { link, getState } of controllers.values()) {
       const { status, batteryId } = getState();
       const battery = deviceService.getDevice(batteryId);
       const isSavedBms = battery?.kind === 'bms' && battery.deletedAt === null;
-      if (isSavedBms && status.config.linkMode === 'ble') {
+      if (
+        isSavedBms &&
+        status.config.linkMode === 'ble' &&
+        !isOtherBms(status.config.target, battery)
+      ) {
         linksByBatteryId.set(batteryId, link);
       }
     }
@@ -96,6 +102,7 @@ export function createLoggerService(dependencies) {
     watchLogger: createDelegate('watch'),
     reconnectLogger: createDelegate('reconnect'),
     syncLogger: createDelegate('sync'),
+    resyncLogger: createDelegate('resync'),
     configureLogger: createDelegate('configure'),
     eraseLog: createDelegate('erase'),
     answerPrompt: createDelegate('answerPrompt'),

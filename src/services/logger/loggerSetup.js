@@ -1,3 +1,4 @@
+import { isOtherBms } from '../../battery/targetMatching';
 import { SECOND_MS } from '../../utils/timing';
 
 const BUTTON_POLL_INTERVAL_MS = SECOND_MS;
@@ -68,10 +69,12 @@ export async function configureLogger(context, { batteryId, ...changes }) {
   const { config, bmsState } = await operation.runRequest(link.refreshStatus);
   const currentBattery = config.target && store.findBattery(config.target);
   const battery = deviceService.getDevice(batteryId) ?? currentBattery;
-  // Choosing the current battery again repeats the scan if the logger cannot reach it.
+  // Choosing the current battery again repeats the scan unless the logger is reading its BMS.
   const keepsTarget =
     batteryId === undefined ||
-    (batteryId === currentBattery?.id && bmsState === 'connected');
+    (batteryId === currentBattery?.id &&
+      bmsState === 'connected' &&
+      !isOtherBms(config.target, currentBattery));
   const target = keepsTarget ? config.target : createTarget(battery);
   const newConfig = { ...config, ...changes, target };
 

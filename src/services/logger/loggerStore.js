@@ -1,8 +1,8 @@
+import { findTargetBattery, getTargetKey } from '../../battery/targetMatching';
 import {
   createCursorStatements,
   createLoggerRepository,
 } from '../../database/loggerRepository';
-import { findTargetBattery, getTargetKey } from './targetMatching';
 
 /** @type {import('../../types/loggerSync').StoredLoggerState} */
 const INITIAL_STATE = {
@@ -35,16 +35,20 @@ export function createLoggerStore(
     getState: () => state,
     getCursor,
 
-    countPendingRecords: status =>
-      status.newestSequence -
-      Math.max(getCursor(status), status.oldestSequence - 1),
+    countPendingRecords: (status, cursor = getCursor(status)) =>
+      status.newestSequence - Math.max(cursor, status.oldestSequence - 1),
 
-    /** A deleted battery whose history was kept still receives its records. */
+    /** A deleted battery whose history was kept still receives its records, until its BMS is saved again. */
     findBattery(target) {
-      const batteries = [
-        ...deviceService.getDevices(),
-        ...deviceService.getKeptDevices(),
-      ].filter(({ kind }) => kind === batteryKind);
+      const savedDevices = deviceService.getDevices();
+      const keptDevices = deviceService
+        .getKeptDevices()
+        .filter(
+          kept => !savedDevices.some(({ bleId }) => bleId === kept.bleId),
+        );
+      const batteries = [...savedDevices, ...keptDevices].filter(
+        ({ kind }) => kind === batteryKind,
+      );
       return findTargetBattery(target, batteries, state.batteryIdsByTarget);
     },
 

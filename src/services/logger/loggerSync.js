@@ -1,6 +1,7 @@
+import { extent } from 'd3-array';
+import { getTargetKey } from '../../battery/targetMatching';
 import { DAY_MS } from '../../utils/timing';
 import { isTransferError } from './loggerLink';
-import { getTargetKey } from './targetMatching';
 
 async function readBatchWithRetry(client, request) {
   try {
@@ -17,6 +18,7 @@ async function readBatchWithRetry(client, request) {
  * Reads and commits every batch after the stored cursor.
  *
  * @param {object} context
+ * @param {boolean} context.isFromStart Also reads the records before the stored cursor.
  * @param {(progress: {receivedCount: number, totalCount: number}) => void} context.onProgress
  * @returns {Promise<{summary: import('../../types/loggerSync').SyncSummary, error: Error|null}>}
  */
@@ -26,6 +28,7 @@ export async function syncLog({
   link,
   store,
   operation,
+  isFromStart,
   onProgress,
 }) {
   const counts = {
@@ -37,6 +40,7 @@ export async function syncLog({
   };
   const skippedTargetKeys = new Set();
   let skipCard = false;
+  let timeRange = null;
 
   async function askUser(prompt) {
     const answer = await operation.askUser(prompt);
@@ -82,7 +86,16 @@ export async function syncLog({
     return records.filter(({ ts }) => ts < cutoffTs).length;
   }
 
-  async function commitBatch(logId, { records, target, cursor, lostCount }) {
+  function extendTimeRange(records) {
+    const [fromTs, toTs] = extent([
+      ...records.map(({ ts }) => ts),
+      timeRange?.fromTs,
+      timeRange?.toTs,
+    ]);
+    timeRange = { fromTs, toTs };
+  }
+
+  async function commitBatch(logId, { records, target, cursor }) {
     const position = { logId, cursor };
     const batteryId = target && (await resolveBatteryId(target));
     if (batteryId === null) {
@@ -98,16 +111,17 @@ export async function syncLog({
         ({ isTimeEstimated }) => isTimeEstimated,
       ).length;
       counts.expiredCount += countExpiredRecords(records);
+      extendTimeRange(records);
     }
-    counts[skipCard ? 'skippedCount' : 'overwrittenCount'] += lostCount;
   }
 
   async function syncBatches() {
     const status = await operation.runRequest(link.refreshStatus);
     const { logId } = status;
-    const pendingCount = store.countPendingRecords(status);
+    const syncedCursor = store.getCursor(status);
+    let batch = { cursor: isFromStart ? 0 : syncedCursor, hasMore: true };
+    const pendingCount = store.countPendingRecords(status, batch.cursor);
     let committedCount = 0;
-    let batch = { cursor: store.getCursor(status), hasMore: true };
 
     function reportProgress(batchRecordCount) {
       const receivedCount = committedCount + batchRecordCount;
@@ -122,16 +136,23 @@ export async function syncLog({
       batch = await readBatch({ logId, cursor, onProgress: reportProgress });
       await commitBatch(logId, batch);
       committedCount += batch.records.length;
+      // The lost records are the oldest of the batch, and an earlier sync may have read them.
+      const syncedCount = Math.max(0, syncedCursor - cursor);
+      const lostCount = Math.max(0, batch.lostCount - syncedCount);
+      counts[skipCard ? 'skippedCount' : 'overwrittenCount'] += lostCount;
     }
     await store.markSyncComplete();
   }
 
   try {
     await syncBatches();
-    return { summary: { ...counts, outcome: 'complete' }, error: null };
+    return {
+      summary: { ...counts, timeRange, outcome: 'complete' },
+      error: null,
+    };
   } catch (error) {
     link.sendIfConnected(client => client.cancelBatch());
     const outcome = error.code === 'cancelled' ? 'stopped' : 'failed';
-    return { summary: { ...counts, outcome }, error };
+    return { summary: { ...counts, timeRange, outcome }, error };
   }
 }

@@ -99,9 +99,13 @@ export function createRelayRouter(
     updateRoutes();
   }
 
-  function handleConnectionStatus(batteryId, { state }) {
+  function handleConnectionStatus(batteryId, { state, reason }) {
+    const route = routes.get(batteryId);
     if (state === 'idle') {
       setDirectChoice(batteryId, false);
+    } else if (route?.isDirect && reason === 'connectFailed') {
+      // The logger may have missed the release, or restarted since.
+      renewRelease(route);
     }
   }
 

@@ -47,6 +47,7 @@ const createSetupThunk =
 export const watchLogger = createLoggerThunk('watchLogger');
 export const reconnectLogger = createLoggerThunk('reconnectLogger');
 export const syncLogger = createLoggerThunk('syncLogger');
+export const resyncLogger = createLoggerThunk('resyncLogger');
 export const configureLogger = createSetupThunk(
   'configureLogger',
   'logger.toasts.configured',

@@ -1,5 +1,5 @@
 import { BLE_IDS } from '../../../dev/devices/presets';
-import { findTargetBattery } from '../../../src/services/logger/targetMatching';
+import { findTargetBattery } from '../../../src/battery/targetMatching';
 import { MINUTE_MS } from '../../../src/utils/timing';
 import { createLoggerFixture } from '../../support/loggerFixture';
 import { waitForResult } from '../../support/loggerHarness';
@@ -76,24 +76,6 @@ describe('choosing the target', () => {
     expect(getConfig(fixture).target.address).toBe(BLE_IDS.JK02_32S);
   });
 
-  it('shows no values of a wrongly chosen BMS', async () => {
-    const fixture = await createLoggerFixture({
-      batteries: [{ name: 'House', bleId: 'ios-uuid' }],
-      history,
-    });
-    fixture.logger.pressButton();
-    configureLogger(fixture, { linkMode: 'ble' });
-    await fixture.waitForPrompt('bms');
-
-    fixture.answerPrompt(BLE_IDS.JK02_24S);
-    await fixture.clock.advanceTime(15000);
-
-    expect(fixture.getState().batteryId).toBeNull();
-    expect(
-      fixture.connectionService.getSnapshot(fixture.batteryIds[0]),
-    ).toBeNull();
-  });
-
   it('leaves unsynced records with the earlier battery', async () => {
     const fixture = await createLoggerFixture({
       batteries: [
@@ -111,6 +93,65 @@ describe('choosing the target', () => {
 
     expect(await fixture.loadTimestamps(houseId)).toHaveLength(10);
     expect(await fixture.loadTimestamps(boatId)).toHaveLength(2);
+  });
+});
+
+describe('a wrongly chosen BMS', () => {
+  async function createMismatchFixture() {
+    const fixture = await createLoggerFixture({
+      batteries: [{ name: 'House', bleId: 'ios-uuid' }],
+      history,
+    });
+    fixture.logger.pressButton();
+    configureLogger(fixture, { linkMode: 'ble' });
+    await fixture.waitForPrompt('bms');
+    fixture.answerPrompt(BLE_IDS.JK02_24S);
+    await fixture.clock.advanceTime(15000);
+    return Object.assign(fixture, { batteryId: fixture.batteryIds[0] });
+  }
+
+  async function assignRecords(fixture) {
+    fixture.loggerService.syncLogger(fixture.loggerId);
+    await fixture.waitForPrompt('battery');
+    fixture.answerPrompt(fixture.batteryId);
+    await fixture.clock.advanceTime(40000);
+  }
+
+  it('supplies no live values', async () => {
+    const { getState, connectionService, batteryId } =
+      await createMismatchFixture();
+
+    expect(getState().batteryId).toBeNull();
+    expect(connectionService.getSnapshot(batteryId)).toBeNull();
+  });
+
+  it('supplies no live values after its records are assigned', async () => {
+    const fixture = await createMismatchFixture();
+
+    await assignRecords(fixture);
+
+    expect(fixture.connectionService.getSnapshot(fixture.batteryId)).toBeNull();
+  });
+
+  it('can be replaced after its records are assigned', async () => {
+    const fixture = await createMismatchFixture();
+    await assignRecords(fixture);
+
+    configureLogger(fixture, { batteryId: fixture.batteryId });
+    await fixture.clock.advanceTime(10000);
+
+    expect(fixture.getState().prompt).toMatchObject({ type: 'bms' });
+  });
+
+  it('keeps its serial number when it is chosen again', async () => {
+    const fixture = await createMismatchFixture();
+    configureLogger(fixture, { batteryId: fixture.batteryId });
+    await fixture.waitForPrompt('bms');
+
+    fixture.answerPrompt(BLE_IDS.JK02_24S);
+    await fixture.clock.advanceTime(15000);
+
+    expect(fixture.getState().batteryId).toBeNull();
   });
 });
 

@@ -1,5 +1,6 @@
 import { LOGGER_BLE_ID, LOGGER_CONFIG } from '../../../dev/devices/devLogger';
 import { BLE_IDS } from '../../../dev/devices/presets';
+import CodedError from '../../../src/utils/CodedError';
 import { MINUTE_MS } from '../../../src/utils/timing';
 import { createLoggerFixture } from '../../support/loggerFixture';
 
@@ -89,6 +90,25 @@ describe('the relay', () => {
     expect(fixture.getStatus()).toMatchObject(DIRECT);
   });
 
+  it('serves a BMS that is saved again beside its kept history', async () => {
+    const fixture = await createRelayFixture();
+    const { deviceService, connectionService, batteryId } = fixture;
+    const { name, kind, bleId, protocol, serialNumber } =
+      deviceService.getDevice(batteryId);
+    await deviceService.deleteDevice(batteryId, { keepHistory: true });
+
+    const { id } = await deviceService.saveDevice({
+      name,
+      kind,
+      bleId,
+      protocol,
+      serialNumber,
+    });
+    await fixture.waitForHandover();
+
+    expect(connectionService.getStatus(id)).toMatchObject(RELAYED);
+  });
+
   it('leaves no timer after the services stop', async () => {
     const fixture = await createRelayFixture();
 
@@ -117,6 +137,18 @@ describe('a direct link for editing', () => {
 
     expect(fixture.getStatus()).toMatchObject(DIRECT);
     expect(fixture.getBmsState()).toBe('released');
+  });
+
+  it('is established although the logger missed the first request', async () => {
+    const fixture = await createRelayFixture();
+    jest
+      .spyOn(fixture.environment.bleTransport, 'write')
+      .mockRejectedValueOnce(new CodedError('gattError', 'Write failed'));
+
+    fixture.loggerService.retainDirectLink(fixture.batteryId);
+    await fixture.clock.advanceTime(MINUTE_MS);
+
+    expect(fixture.getStatus()).toMatchObject(DIRECT);
   });
 
   it('is handed back afterwards', async () => {
