@@ -5,6 +5,7 @@ import { createPreferenceService } from '../../src/services/preferenceService';
 import { SECOND_MS } from '../../src/utils/timing';
 import { createSimulatedClock } from './simulatedClock';
 import { openTestDatabase } from './testDatabase';
+import { createPreferenceStorage } from './testPhone';
 
 const DEFAULT_POINT_FIELDS = {
   isFirstAfterLinkLoss: false,
@@ -48,9 +49,8 @@ export async function createHistoryFixture(
   database,
   clock = createSimulatedClock(),
 ) {
-  const preferenceService = createPreferenceService({
-    preferenceStorage: { getItem: async () => null, setItem: async () => {} },
-  });
+  const preferenceStorage = createPreferenceStorage();
+  const preferenceService = createPreferenceService({ preferenceStorage });
   const deviceService = createDeviceService({
     clock,
     database,
@@ -72,6 +72,7 @@ export async function createHistoryFixture(
     clock,
     database,
     preferenceService,
+    preferenceStorage,
     deviceService,
     historyService,
     deviceId,

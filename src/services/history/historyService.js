@@ -38,17 +38,24 @@ export function createHistoryService({ clock, database, deviceService }) {
 
     /**
      * Stores `points` with their rollups, gaps and sessions, and runs `extraStatements`, in one
-     * transaction. A point whose `ts` is already stored for that source is skipped.
+     * transaction. A point whose `ts` is already stored for that source is skipped, and with
+     * `shouldSkipOverlaps` also one in a period that the source has recorded without a gap.
      *
      * @param {'phone'|'logger'|'demo'} source `demo` is stored as the demo battery's `phone` source.
      */
-    importPoints: (deviceId, source, points, { extraStatements = [] } = {}) =>
+    importPoints: (
+      deviceId,
+      source,
+      points,
+      { extraStatements = [], shouldSkipOverlaps = false } = {},
+    ) =>
       enqueueWrite(async () => {
         const { newPoints, statements } = await planImport(
           repositories,
           getDeviceKey(deviceId),
           source === 'demo' ? 'phone' : source,
           points,
+          { shouldSkipOverlaps },
         );
         if (statements.length + extraStatements.length > 0) {
           await database.executeBatch([...statements, ...extraStatements]);

@@ -1,3 +1,5 @@
+import { pairs as listPairs } from 'd3-array';
+import { isGapBetween } from '../../battery/gaps';
 import { buildGapDelete } from '../../database/history/gapRepository';
 import {
   buildPointDelete,
@@ -35,8 +37,25 @@ function removeDuplicates(points, storedSamples) {
   });
 }
 
+/** Returns the `points` that do not lie between two of `storedSamples` that have no gap between them. */
+function removeOverlaps(points, storedSamples) {
+  const segments = listPairs(storedSamples).filter(
+    ([earlier, later]) => !isGapBetween(earlier, later),
+  );
+  return points.filter(
+    ({ ts }) =>
+      !segments.some(([earlier, later]) => earlier.ts < ts && ts < later.ts),
+  );
+}
+
 /** Resolves with the `points` that are not stored yet, oldest first, and the statements that store them. */
-export async function planImport(repositories, deviceKey, source, points) {
+export async function planImport(
+  repositories,
+  deviceKey,
+  source,
+  points,
+  { shouldSkipOverlaps },
+) {
   const loadSamples = range =>
     repositories.pointRepository.loadSamples(deviceKey, 'all', range);
 
@@ -45,9 +64,12 @@ export async function planImport(repositories, deviceKey, source, points) {
   );
   const nearbySamples =
     points.length === 0 ? [] : await loadSamples(getRangeOf(sortedPoints));
+  const ownSamples = nearbySamples.filter(sample => sample.source === source);
   const newPoints = removeDuplicates(
-    sortedPoints,
-    nearbySamples.filter(sample => sample.source === source),
+    shouldSkipOverlaps
+      ? removeOverlaps(sortedPoints, ownSamples)
+      : sortedPoints,
+    ownSamples,
   );
   if (newPoints.length === 0) {
     return { newPoints, statements: [] };

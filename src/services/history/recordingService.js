@@ -1,4 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
+import { getDemoReading } from '../../simulator/demoPack';
 import { floorTs } from '../../utils/timeRange';
 import { HOUR_MS, SECOND_MS } from '../../utils/timing';
 import { isCorruptionError } from '../databaseService';
@@ -40,11 +41,14 @@ export function createRecordingService({
     const { isInterrupted } = state;
     state.lastTs = snapshot.ts;
     state.isInterrupted = false;
+    const isDemo = device.kind === 'demo';
     const point = {
       ...snapshot,
+      // The demo battery's first frames have a deliberate error, which its history must not show.
+      ...(isDemo && getDemoReading(snapshot.ts)),
       intervalS: device.profile.loggingIntervalS,
       // The demo battery has no link to lose, and its generated history leads up to this point.
-      isFirstAfterLinkLoss: isInterrupted && device.kind !== 'demo',
+      isFirstAfterLinkLoss: isInterrupted && !isDemo,
       isTimeEstimated: false,
     };
     try {
@@ -52,9 +56,11 @@ export function createRecordingService({
         device.id,
         'phone',
         [point],
+        { shouldSkipOverlaps: true },
       );
       if (importedCount === 0) {
-        // The clock moved back onto a stored point: record the next snapshot instead.
+        // The clock moved back into recorded time, whose figures these readings would falsify.
+        // Try the next snapshot.
         state.lastTs = null;
         state.isInterrupted ||= isInterrupted;
       }

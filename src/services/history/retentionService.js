@@ -3,6 +3,7 @@ import { createNanoEvents } from 'nanoevents';
 import { DEMO_DEVICE_ID } from '../../config/devices';
 import { createTimer } from '../../utils/timer';
 import { DAY_MS, SECOND_MS } from '../../utils/timing';
+import { checkLaunchTime } from './clockCheck';
 
 const START_DELAY_MS = 3 * SECOND_MS;
 
@@ -15,6 +16,7 @@ export function createRetentionService({
   deviceService,
   historyService,
   preferenceService,
+  preferenceStorage,
 }) {
   const emitter = createNanoEvents();
   const startTimer = createTimer(clock);
@@ -55,6 +57,12 @@ export function createRetentionService({
     }
   }
 
+  async function pruneAtLaunch() {
+    if (await checkLaunchTime({ clock, preferenceStorage })) {
+      await prune();
+    }
+  }
+
   return {
     on: (eventName, listener) => emitter.on(eventName, listener),
 
@@ -78,7 +86,7 @@ export function createRetentionService({
     start() {
       isStopped = false;
       // A failure loses nothing, and the next start prunes again.
-      startTimer.start(START_DELAY_MS, () => prune().catch(() => {}));
+      startTimer.start(START_DELAY_MS, () => pruneAtLaunch().catch(() => {}));
     },
 
     stop() {

@@ -1,3 +1,4 @@
+import { min as findMin } from 'd3-array';
 import { integrateSegments, sumEnergy } from '../../battery/energy';
 import { markGaps } from '../../battery/gaps';
 import {
@@ -56,11 +57,16 @@ function joinSessions(timeline, storedSessions, window, affectedRange) {
   const lastSample = timeline.at(-1);
   const initialSession =
     firstTs < window.fromTs ? findSessionAt(storedSessions, firstTs) : null;
-  const sessions = detectSessions(timeline, initialSession);
-
   const isEndOfHistory = lastSample.ts < window.toTs;
+  // A later recording must not close the last session: a wrong date can have put it in the future.
+  const hasLaterRecording = !isEndOfHistory && lastSample.isAfterGap;
+  const sessions = detectSessions(
+    hasLaterRecording ? timeline.slice(0, -1) : timeline,
+    initialSession,
+  );
+
   const isEndOfRecording =
-    lastSample.isAfterGap &&
+    hasLaterRecording &&
     storedSessions.every(({ endTs }) => endTs < window.toTs);
   if (isEndOfHistory || isEndOfRecording) {
     return { joinTs: window.toTs - 1, sessions };
@@ -94,7 +100,7 @@ async function loadOuterParts(repositories, deviceKey, session, window) {
     ].filter(range => range.fromTs < range.toTs);
 
   async function loadExtremes(range) {
-    const { summaryBySeries } = await loadSummaries(
+    const { firstTs, summaryBySeries } = await loadSummaries(
       repositories,
       deviceKey,
       'all',
@@ -102,6 +108,7 @@ async function loadOuterParts(repositories, deviceKey, session, window) {
       [VOLTAGE_SERIES, CURRENT_SERIES],
     );
     return ['min', 'max'].map(name => ({
+      ts: firstTs,
       packV: summaryBySeries.get(VOLTAGE_SERIES)[name],
       currentA: summaryBySeries.get(CURRENT_SERIES)?.[name] ?? null,
     }));
@@ -157,7 +164,12 @@ export async function buildSessionUpdate(
       ...outer.extremes,
       ...sliceByRange(innerSamples, { fromTs: startTs, toTs: endTs + 1 }),
     ];
-    return { ...session, ...summarizeSession(type, energy, values) };
+    return {
+      ...session,
+      // Retention can have deleted the first points, which the new figures then lack.
+      startTs: findMin(values, ({ ts }) => ts),
+      ...summarizeSession(type, energy, values),
+    };
   }
 
   return buildSessionReplacement(

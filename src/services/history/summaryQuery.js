@@ -1,7 +1,7 @@
 import { max as findMax, min as findMin, sum as sumValues } from 'd3-array';
 import { SERIES } from '../../database/history/series';
 
-/** Resolves with the number of points in `range` and a Map of each series in it to its summary. */
+/** Resolves with the number of points in `range`, the time of the first, and a Map of each series in it to its summary. */
 export async function loadSummaries(
   { rollupRepository },
   deviceKey,
@@ -23,6 +23,7 @@ export async function loadSummaries(
   ]);
   return {
     pointCount: bucket?.pointCount ?? 0,
+    firstTs: bucket?.firstTs ?? null,
     summaryBySeries: new Map(entries.filter(([, summary]) => summary)),
   };
 }

@@ -1,5 +1,7 @@
 import { pairs as listPairs } from 'd3-array';
-import { MINUTE_MS, SECOND_MS } from '../../../src/utils/timing';
+import { DEMO_DEVICE_ID } from '../../../src/config/devices';
+import { getDemoReading } from '../../../src/simulator/demoPack';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../src/utils/timing';
 import { launchServices } from '../../support/launchServices';
 
 let app;
@@ -80,10 +82,12 @@ test('recording resumes after failing writes, with a gap', async () => {
 describe('after the clock moves back onto stored points', () => {
   let range;
   let storedChart;
+  let storedStatistics;
 
   beforeEach(async () => {
     range = { fromTs: app.clock.now() - 2 * MINUTE_MS, toTs: app.clock.now() };
-    storedChart = await loadChart(range);
+    ({ chart: storedChart, statistics: storedStatistics } =
+      await app.loadRecentHistory(deviceId, 0, range));
     app.faults.overrideReading({ packV: 40 });
     app.clock.setTime(app.clock.now() - 40 * SECOND_MS);
     await app.clock.advanceTime(30 * SECOND_MS);
@@ -98,11 +102,48 @@ describe('after the clock moves back onto stored points', () => {
     expect(values).toEqual(storedChart.series[0].mean);
   });
 
-  test('recording continues', async () => {
-    const { timestamps } = await loadChart(range);
+  test('the figures of the recorded time do not change', async () => {
+    const { statistics } = await app.loadRecentHistory(deviceId, 0, range);
 
-    expect(timestamps.length).toBeGreaterThanOrEqual(
-      storedChart.timestamps.length + 3,
-    );
+    expect(statistics).toEqual(storedStatistics);
   });
+
+  test('recording continues after the last stored point', async () => {
+    await app.clock.advanceTime(30 * SECOND_MS);
+
+    const { timestamps } = await loadChart();
+
+    expect(timestamps).toHaveLength(storedChart.timestamps.length + 3);
+  });
+});
+
+test('recording continues at once after the clock moves back to unrecorded time', async () => {
+  app.clock.setTime(app.clock.now() - 10 * MINUTE_MS);
+
+  await app.clock.advanceTime(20 * SECOND_MS);
+
+  expect((await loadChart()).timestamps).toHaveLength(3);
+});
+
+test('a session is in progress although a wrong date left points in the future', async () => {
+  app.clock.setTime(app.clock.now() - 365 * DAY_MS);
+  app.faults.overrideReading({ currentA: 10 });
+
+  await app.clock.advanceTime(MINUTE_MS);
+
+  const { sessions } = await app.loadRecentHistory(deviceId, MINUTE_MS);
+  expect(sessions).toMatchObject([{ type: 'charge', isInProgress: true }]);
+});
+
+test('the first point of the demo battery has the state of charge of its history', async () => {
+  await app.deviceService.setDemoMode(true);
+
+  await app.clock.advanceTime(SECOND_MS);
+
+  const { chart } = await app.loadRecentHistory(DEMO_DEVICE_ID, MINUTE_MS, {
+    metric: 'socPct',
+  });
+  expect(chart.series[0].mean).toEqual([
+    expect.closeTo(getDemoReading(chart.timestamps[0]).socPct, 1),
+  ]);
 });

@@ -132,4 +132,62 @@ describe('on one engine', () => {
       ah: 5,
     });
   });
+
+  test('a partly pruned session that grows starts where its figures start', async () => {
+    await setRetentionDays(30);
+    await retentionService.prune();
+
+    await history.importPoints(createHour(cutoffTs + HOUR_MS / 2));
+
+    expect((await history.loadHistory()).sessions[1]).toMatchObject({
+      startTs: cutoffTs,
+      endTs: cutoffTs + 1.5 * HOUR_MS,
+      ah: 15,
+    });
+  });
+});
+
+describe('after a launch with the right date', () => {
+  const YEAR_MS = 365 * DAY_MS;
+  let rightTs;
+
+  async function launchAt(offsetMs) {
+    history.clock.setTime(rightTs + offsetMs - 3 * SECOND_MS);
+    retentionService.start();
+    await history.clock.advanceTime(3 * SECOND_MS);
+  }
+
+  beforeEach(async () => {
+    await storeHistory();
+    rightTs = history.clock.now();
+    await launchAt(0);
+    await setRetentionDays(30);
+  });
+
+  test('a launch a week later prunes', async () => {
+    await launchAt(7 * DAY_MS);
+
+    expect(await countPoints()).toBe(0);
+  });
+
+  test('launches with a date a year ahead delete nothing for a day', async () => {
+    await launchAt(YEAR_MS);
+    await launchAt(YEAR_MS + 23 * HOUR_MS);
+
+    expect(await countPoints()).toBe(183);
+  });
+
+  test('pruning resumes when the date is corrected', async () => {
+    await launchAt(YEAR_MS);
+    await launchAt(0);
+
+    expect(await countPoints()).toBe(31 + 61);
+  });
+
+  test('pruning resumes when the new date has lasted a day', async () => {
+    await launchAt(YEAR_MS);
+    await launchAt(YEAR_MS + DAY_MS);
+
+    expect(await countPoints()).toBe(0);
+  });
 });
