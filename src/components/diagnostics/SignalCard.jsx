@@ -50,7 +50,9 @@ export default function SignalCard({ device, rssiHistory }) {
           <ConnectionChip device={device} />
         )}
       </View>
-      <SignalChart rssiHistory={rssiHistory} />
+      {rssiHistory.some(value => value !== null) && (
+        <SignalChart rssiHistory={rssiHistory} />
+      )}
       <ThemedText variant="caption">
         {level
           ? t(`diagnostics.signal.advice.${level}`)

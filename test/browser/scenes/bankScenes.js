@@ -6,6 +6,24 @@ const THREE_PACKS = {
   ],
 };
 
+const TRIPPED_PACK = {
+  cellV: Array(16).fill(3.28),
+  capacityAh: 304,
+  remainingAh: 228,
+  socPct: 75,
+  currentA: 0,
+  alarms: ['dischargeOvercurrent'],
+  chargeFet: true,
+  dischargeFet: false,
+};
+
+const LOW_VOLTAGE_PACK = {
+  ...TRIPPED_PACK,
+  cellV: Array(8).fill(3.28),
+  alarms: [],
+  dischargeFet: true,
+};
+
 function addSimulatedPacks({ environment }) {
   const cellV = Array(16).fill(3.28);
   for (const bleId of ['RIGHT', 'SPARE']) {
@@ -67,18 +85,7 @@ export const SCENES = [
       await waitForText(t('banks.hero.liveCount', { count: 3, total: 3 }));
       await capture('banks-live');
 
-      const cellV = Array(16).fill(3.28);
-      await injectFault(
-        'overrideReading',
-        {
-          cellV,
-          currentA: 0,
-          socPct: 75,
-          alarms: ['dischargeOvercurrent'],
-          dischargeFet: false,
-        },
-        'RIGHT',
-      );
+      await injectFault('overrideReading', TRIPPED_PACK, 'RIGHT');
       await injectFault('setInRange', false, 'SPARE');
       await waitForText(t('banks.notices.leftOut.title', { count: 1 }));
       await capture('banks-stale');
@@ -86,16 +93,7 @@ export const SCENES = [
       await scrollDown();
       await capture('banks-flags');
 
-      await injectFault(
-        'overrideReading',
-        {
-          cellV: cellV.slice(8),
-          alarms: [],
-          chargeFet: true,
-          dischargeFet: true,
-        },
-        'RIGHT',
-      );
+      await injectFault('overrideReading', LOW_VOLTAGE_PACK, 'RIGHT');
       await waitForText(t('banks.notices.voltageMismatch.title'));
       await scrollDown(-10000);
       await scrollDown(300);

@@ -18,7 +18,7 @@ test('shows the signal strength and a healthy connection', async () => {
   await openDiagnostics();
   expect(getLabeledValue('Signal strength')).toHaveTextContent(/−58\sdBm/);
   expectOnScreen('Strong');
-  expectOnScreen('No sign of a connection problem.');
+  expectOnScreen('Values are arriving reliably.');
 });
 
 test('counts damaged frames and gives advice', async () => {
