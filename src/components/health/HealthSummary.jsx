@@ -68,7 +68,6 @@ export default function HealthSummary({ report, checks, findingCount, nowTs }) {
         />
         <HeroFact
           label={t('health.summary.checksDone')}
-          isAtEnd
           text={t('health.summary.checkCount', {
             done: doneCount,
             total: checks.length,

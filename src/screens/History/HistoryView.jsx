@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import IconAction from '../../components/common/IconAction';
+import LoadFailureMessage from '../../components/common/LoadFailureMessage';
 import SkeletonBlocks from '../../components/common/SkeletonBlocks';
-import StateMessage from '../../components/common/StateMessage';
 import ChartCard from '../../components/history/ChartCard';
 import EmptyHistory from '../../components/history/EmptyHistory';
 import ExportProgress from '../../components/history/ExportProgress';
@@ -79,12 +79,9 @@ export default function HistoryView({
     }
     if (hasFailed) {
       return (
-        <StateMessage
-          isError
-          icon="database-alert-outline"
+        <LoadFailureMessage
           title={t('history.loadFailed.title')}
-          message={t('history.loadFailed.message')}
-          action={{ label: t('common.retry'), onPress: retry }}
+          onRetry={retry}
         />
       );
     }
