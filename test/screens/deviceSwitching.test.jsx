@@ -61,11 +61,14 @@ test('deleting the last battery with every tab mounted shows the welcome view', 
   expect(screen.getByRole('button', { name: 'Demo' })).toBeOnTheScreen();
 });
 
-test('a tab tells two batteries with one name apart', async () => {
-  const app = await renderAllTabs([
-    HOUSE,
-    { ...HOUSE, bleId: 'B', serialNumber: '40729492167' },
-  ]);
-  await app.openTab('Cells');
-  expect(screen.getByText('House (2166)')).toBeOnTheScreen();
-});
+test.each(['Cells', 'More'])(
+  '%s tells two batteries with one name apart',
+  async tabName => {
+    const app = await renderAllTabs([
+      HOUSE,
+      { ...HOUSE, bleId: 'B', serialNumber: '40729492167' },
+    ]);
+    await app.openTab(tabName);
+    expect(screen.getByText('House (2166)')).toBeOnTheScreen();
+  },
+);

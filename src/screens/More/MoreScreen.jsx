@@ -6,7 +6,9 @@ import TitledSection from '../../components/common/TitledSection';
 import ConnectionButton from '../../components/connection/ConnectionButton';
 import ScreenLayout from '../../components/layout/ScreenLayout';
 import useActiveDevice from '../../hooks/useActiveDevice';
+import useDevices from '../../hooks/useDevices';
 import useLiveValue from '../../hooks/useLiveValue';
+import { getDeviceLabel } from '../../utils/deviceLabel';
 
 /** The icon of each route, by section. */
 const MENU_SECTIONS = {
@@ -24,6 +26,7 @@ const MENU_SECTIONS = {
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
   const device = useActiveDevice();
+  const { devices } = useDevices();
   const canEdit = useLiveValue(device.id, ({ status }) =>
     canOpenEditor(getWriteBlockReason({ device, status })),
   );
@@ -34,7 +37,10 @@ export default function MoreScreen({ navigation }) {
     BmsSettings: { deviceId: device.id, mode: canEdit ? 'edit' : 'view' },
   };
   return (
-    <ScreenLayout title={t('common.tabs.More')} subtitle={device.name}>
+    <ScreenLayout
+      title={t('common.tabs.More')}
+      subtitle={getDeviceLabel(device, devices)}
+    >
       {Object.entries(MENU_SECTIONS).map(([sectionName, iconsByRoute]) => (
         <TitledSection
           key={sectionName}
