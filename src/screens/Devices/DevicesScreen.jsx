@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
 import AddDeviceSheet from '../../components/devices/AddDeviceSheet';
@@ -29,6 +30,7 @@ export default function DevicesScreen() {
   } = useDeviceNavigation();
   const [scanResultToAdd, setScanResultToAdd] = useState(null);
   const listRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
 
   const savedDevices = devices.filter(({ kind }) => kind !== 'demo');
   const isFirstUse =
@@ -42,7 +44,7 @@ export default function DevicesScreen() {
     if (savedDevices.length > 1) {
       listRef.current.scrollToIndex({
         index: savedDevices.length - 1,
-        animated: true,
+        animated: !isMotionReduced,
       });
     }
   }
