@@ -80,11 +80,15 @@ describe('a recording', () => {
   test('replays as a device with the same values', async () => {
     const app = await launchWithBms();
     await app.clock.advanceTime(EVICTION_DURATION_MS);
-    const { capture } = await app.shareRecording();
+    const { capture, notifications } = await app.shareRecording();
     const recordedSnapshot = app.connectionService.getSnapshot(app.deviceId);
     const fields = { name: 'Replay', bleId: 'REPLAY' };
     app.environment.addPeripheral(
-      createReplayPeripheral({ clock: app.clock, capture, ...fields }),
+      createReplayPeripheral({
+        clock: app.clock,
+        capture: { ...capture, notifications },
+        ...fields,
+      }),
     );
     const { id } = await app.deviceService.saveDevice({
       ...fields,
