@@ -2,7 +2,7 @@ import { createSimulatedLogger } from '../../src/simulator/simulatedLogger';
 import { createSimulatedCard } from '../../src/simulator/simulatedStorage';
 import { floorTs } from '../../src/utils/timeRange';
 import { MINUTE_MS, SECOND_MS } from '../../src/utils/timing';
-import { BMS_PRESETS } from './presets';
+import { BLE_IDS, BMS_PRESETS } from './presets';
 
 export const LOGGER_BLE_ID = '24:58:7C:C3:11:05';
 
@@ -26,6 +26,13 @@ export const LOGGER_CONFIG = {
   linkMode: 'uart',
   intervalS: 60,
   target: { deviceId: 'other-phone', name, address: null, serialNumber },
+};
+
+/** LOGGER_CONFIG for a logger that holds the JK02_32S preset over Bluetooth. */
+export const BLE_LOGGER_CONFIG = {
+  ...LOGGER_CONFIG,
+  linkMode: 'ble',
+  target: { ...LOGGER_CONFIG.target, address: BLE_IDS.JK02_32S },
 };
 
 /**

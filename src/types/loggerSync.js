@@ -36,7 +36,8 @@
  * @property {number} skippedCount Records that the user chose to leave out.
  * @property {number} estimatedCount
  * @property {number} expiredCount Records older than the retention period.
- * @property {{fromTs: number, toTs: number}|null} timeRange The times of the oldest and the newest stored record.
+ * @property {{batteryId: string, fromTs: number, toTs: number}|null} syncedRange The last battery that received
+ *   records, and the times of its oldest and newest one.
  */
 
 /**

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { LOGGER_BLE_ID, LOGGER_CONFIG } from '../../dev/devices/devLogger';
-import { BLE_IDS } from '../../dev/devices/presets';
+import { LOGGER_BLE_ID } from '../../dev/devices/devLogger';
 import { createSimulatedFlash } from '../../src/simulator/simulatedStorage';
 import { DAY_MS } from '../../src/utils/timing';
+import { getChart } from '../support/historyScreen';
 import {
+  HANDOVER_DURATION_MS,
   openLoggerScreen,
   renderLoggerApp,
   SYNC_DURATION_MS,
 } from '../support/loggerApp';
 import { renderApp, renderConnectedApp } from '../support/renderApp';
 
-const HANDOVER_DURATION_MS = 15000;
 const history = { recordCount: 20 };
 
 const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
@@ -62,10 +62,47 @@ describe('sync', () => {
     });
     await app.syncNow();
 
-    await app.press('House', 'radio');
+    await app.press(/^House/, 'radio');
     await app.advanceTime(1000);
 
     expectText('20 records imported');
+  });
+
+  test('a battery with another serial number is marked in that question', async () => {
+    const app = await renderLoggerApp({
+      battery: { protocol: 'JK02_24S' },
+      history,
+    });
+
+    await app.syncNow();
+
+    expectText(/its serial number differs$/);
+  });
+
+  test('skipped records are offered by “Sync all records again”', async () => {
+    const app = await renderLoggerApp({
+      battery: { protocol: 'JK02_24S' },
+      history,
+    });
+    await app.syncNow();
+    await app.press('Skip these records');
+
+    await app.press('Sync all records again');
+    await app.advanceTime(1000);
+    await app.press(/^House/, 'radio');
+
+    expectText('20 records imported');
+  });
+
+  test('“View history” opens the period of the synced records', async () => {
+    const app = await renderLoggerApp({
+      history: { recordCount: 120, endTs: new Date(2027, 0, 3, 12).getTime() },
+    });
+    await app.syncNow();
+
+    await app.press('View history');
+
+    expect(getChart()).toHaveAccessibleName(/10:00 to 11:59/);
   });
 
   test('the demo logger syncs without a permission prompt', async () => {
@@ -160,52 +197,5 @@ describe('the Logger screen', () => {
     await app.advanceTime(HANDOVER_DURATION_MS);
 
     expectText('Recording now');
-  });
-});
-
-describe('a battery that the logger holds', () => {
-  async function renderRelayedApp() {
-    const app = await renderLoggerApp({
-      battery: { readOnly: false, chemistry: 'lifepo4' },
-      history,
-      config: {
-        ...LOGGER_CONFIG,
-        linkMode: 'ble',
-        target: { ...LOGGER_CONFIG.target, address: BLE_IDS.JK02_32S },
-      },
-    });
-    await app.press('Back');
-    await app.advanceTime(HANDOVER_DURATION_MS);
-    return app;
-  }
-
-  test('is edited over a direct link, which is handed back', async () => {
-    const app = await renderRelayedApp();
-    await app.openTab('Advanced');
-    await app.press('Edit settings');
-    await app.advanceTime(HANDOVER_DURATION_MS);
-
-    await app.openTab(/^Balance/);
-    await app.enterText('Balance start', '3.40');
-    await app.press('Save');
-    await app.press('Write to BMS');
-    await app.advanceTime(4000);
-    expectText('Setting saved');
-
-    await app.press('Back');
-    await app.advanceTime(HANDOVER_DURATION_MS);
-    expectText(/^The logger is connected to this BMS/);
-  });
-
-  test('can be connected directly when the logger is off', async () => {
-    const app = await renderRelayedApp();
-    await app.openTab('Dashboard');
-    await app.perform(app.logger.powerOff);
-    await app.advanceTime(HANDOVER_DURATION_MS);
-
-    await app.press('Connect directly');
-    await app.advanceTime(HANDOVER_DURATION_MS);
-
-    expectText('Connected');
   });
 });

@@ -4,6 +4,9 @@ import { CONNECTION_DURATION_MS, renderApp } from './renderApp';
 /** Long enough to sync the dev logger's 2,000 records. */
 export const SYNC_DURATION_MS = 15000;
 
+/** Long enough for the BMS's link to pass between the phone and the logger. */
+export const HANDOVER_DURATION_MS = 15000;
+
 export async function openLoggerScreen(app) {
   await app.openTab('More');
   await app.press(/^Logger/);
@@ -13,13 +16,14 @@ export async function openLoggerScreen(app) {
 /** Launches the App with `battery` and the dev logger saved, and opens the Logger screen. Other options go to `addDevLogger`. */
 export async function renderLoggerApp({
   battery,
+  otherDevices = [],
   preferences,
   ...loggerOptions
 } = {}) {
   let logger;
   const app = await renderApp({
     seed: {
-      devices: [{ name: 'House', ...battery }, LOGGER_DEVICE],
+      devices: [{ name: 'House', ...battery }, ...otherDevices, LOGGER_DEVICE],
       preferences,
     },
     prepare({ environment, clock }) {

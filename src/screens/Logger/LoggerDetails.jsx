@@ -33,7 +33,7 @@ export default function LoggerDetails({ logger, name }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { devices, keptDevices, selectDevice } = useDevices();
+  const { devices, keptDevices, activeDeviceId, selectDevice } = useDevices();
   const { state, actions } = useLogger(logger.id);
   const [choice, setChoice] = useState(null);
   if (state === null) {
@@ -47,14 +47,12 @@ export default function LoggerDetails({ logger, name }) {
   const batteryName = battery && getDeviceLabel(battery, devices);
 
   function openHistory() {
-    if (battery?.deletedAt) {
-      navigation.navigate('KeptHistory', { deviceId: battery.id });
+    const { batteryId, fromTs, toTs } = summary.syncedRange;
+    if (!devices.some(({ id }) => id === batteryId)) {
+      navigation.navigate('KeptHistory', { deviceId: batteryId });
       return;
     }
-    if (battery !== undefined) {
-      selectDevice(battery.id);
-    }
-    const { fromTs, toTs } = summary.timeRange;
+    selectDevice(batteryId);
     navigation.popTo('Tabs', {
       screen: 'History',
       params: {
@@ -69,7 +67,11 @@ export default function LoggerDetails({ logger, name }) {
     if (battery === undefined || battery.deletedAt) {
       actions.releaseBmsForScan();
     }
-    navigation.navigate('Devices');
+    if (activeDeviceId === null) {
+      navigation.popTo('Welcome');
+    } else {
+      navigation.navigate('Devices');
+    }
   }
 
   return (

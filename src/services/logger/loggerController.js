@@ -184,11 +184,11 @@ export function createLoggerController(
     answerPrompt: answer => operation?.answerPrompt(answer),
     cancelOperation: () => operation?.cancel(),
 
-    /** Frees the target BMS for a while, so that the phone's scan can find it. */
+    /** Frees the target BMS for a while, so that the phone's scan can find it. The link reports a failure. */
     releaseBmsForScan: () =>
-      link.sendIfConnected(client =>
-        client.releaseBms(RELEASE_FOR_SCAN_DURATION_S),
-      ),
+      link
+        .sendRequest(client => client.releaseBms(RELEASE_FOR_SCAN_DURATION_S))
+        .catch(() => {}),
 
     dispose() {
       subscriptions.forEach(unsubscribe => unsubscribe());

@@ -40,7 +40,7 @@ export async function syncLog({
   };
   const skippedTargetKeys = new Set();
   let skipCard = false;
-  let timeRange = null;
+  let syncedRange = null;
 
   async function askUser(prompt) {
     const answer = await operation.askUser(prompt);
@@ -86,13 +86,15 @@ export async function syncLog({
     return records.filter(({ ts }) => ts < cutoffTs).length;
   }
 
-  function extendTimeRange(records) {
+  function extendSyncedRange(batteryId, records) {
+    const previousRange =
+      syncedRange?.batteryId === batteryId ? syncedRange : {};
     const [fromTs, toTs] = extent([
       ...records.map(({ ts }) => ts),
-      timeRange?.fromTs,
-      timeRange?.toTs,
+      previousRange.fromTs,
+      previousRange.toTs,
     ]);
-    timeRange = { fromTs, toTs };
+    syncedRange = { batteryId, fromTs, toTs };
   }
 
   async function commitBatch(logId, { records, target, cursor }) {
@@ -111,7 +113,7 @@ export async function syncLog({
         ({ isTimeEstimated }) => isTimeEstimated,
       ).length;
       counts.expiredCount += countExpiredRecords(records);
-      extendTimeRange(records);
+      extendSyncedRange(batteryId, records);
     }
   }
 
@@ -147,12 +149,12 @@ export async function syncLog({
   try {
     await syncBatches();
     return {
-      summary: { ...counts, timeRange, outcome: 'complete' },
+      summary: { ...counts, syncedRange, outcome: 'complete' },
       error: null,
     };
   } catch (error) {
     link.sendIfConnected(client => client.cancelBatch());
     const outcome = error.code === 'cancelled' ? 'stopped' : 'failed';
-    return { summary: { ...counts, timeRange, outcome }, error };
+    return { summary: { ...counts, syncedRange, outcome }, error };
   }
 }

@@ -1,4 +1,7 @@
-import { LOGGER_BLE_ID, LOGGER_CONFIG } from '../../../dev/devices/devLogger';
+import {
+  BLE_LOGGER_CONFIG,
+  LOGGER_BLE_ID,
+} from '../../../dev/devices/devLogger';
 import { BLE_IDS } from '../../../dev/devices/presets';
 import CodedError from '../../../src/utils/CodedError';
 import { MINUTE_MS } from '../../../src/utils/timing';
@@ -12,11 +15,7 @@ const DIRECT = { state: 'connected', isRelayed: false };
 async function createRelayFixture() {
   const fixture = await createLoggerFixture({
     batteries: [{ name: 'House', autoConnect: false }],
-    config: {
-      ...LOGGER_CONFIG,
-      linkMode: 'ble',
-      target: { ...LOGGER_CONFIG.target, address: BLE_IDS.JK02_32S },
-    },
+    config: BLE_LOGGER_CONFIG,
     history: { recordCount: 40 },
   });
   const [batteryId] = fixture.batteryIds;
