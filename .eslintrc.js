@@ -117,10 +117,16 @@ module.exports = {
                 'accessibilityHint',
                 'accessibilityLabel',
                 'aria-label',
+                'cancelLabel',
+                'caption',
+                'confirmLabel',
                 'description',
                 'label',
                 'message',
+                'note',
                 'placeholder',
+                'subtitle',
+                'text',
                 'title',
               ],
             },
@@ -143,6 +149,19 @@ module.exports = {
       files: ['src/{components,navigation,screens}/**'],
       rules: {
         'no-restricted-imports': ['error', 'react-redux', ...NATIVE_LIBRARIES],
+      },
+    },
+    {
+      files: ['src/**/*.jsx'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'Property[key.name=/^(description|label|message|title)$/] > Literal[value=/[a-z]{3}/i]',
+            message: 'Text that users see comes from t().',
+          },
+        ],
       },
     },
     {
