@@ -1,11 +1,16 @@
 import { createRoot } from 'react-dom/client';
 import { Dimensions } from 'react-native';
-import { systemClock } from '../src/platform/systemClock';
 import { createBrowserAdapters } from './adapters/browserAdapters';
+import { createPausableClock } from './adapters/pausableClock';
 import { addPreviewLogger } from './devices/devLogger';
 import { createReplayPeripheral } from './devices/replayPeripheral';
 import { createSimulatedEnvironment } from './devices/simulatedEnvironment';
 import { seedStorage } from './seedStorage';
+
+const searchParams = new URLSearchParams(window.location.search);
+const clock = createPausableClock(
+  Number(searchParams.get('startTimeMs') ?? Date.now()),
+);
 
 const fetchJson = async url => (await fetch(url)).json();
 
@@ -24,7 +29,7 @@ async function addReplayDevices(environment) {
   for (const { name, capture } of await fetchJson('/captures.json')) {
     environment.addPeripheral(
       createReplayPeripheral({
-        clock: systemClock,
+        clock,
         bleId: name,
         name,
         capture,
@@ -40,9 +45,9 @@ async function loadSkia() {
 }
 
 async function createPreview() {
-  const environment = createSimulatedEnvironment({ clock: systemClock });
+  const environment = createSimulatedEnvironment({ clock });
   const [platformAdapters] = await Promise.all([
-    createBrowserAdapters(environment),
+    createBrowserAdapters(clock, environment),
     loadFonts(),
     loadSkia(),
     addReplayDevices(environment),
@@ -57,7 +62,7 @@ async function createPreview() {
 
   return {
     environment,
-    logger: addPreviewLogger(environment, { clock: systemClock }),
+    logger: addPreviewLogger(environment, { clock }),
     platformAdapters,
     seedStorage: seed => seedStorage(platformAdapters, seed),
     setFontScale(fontScale) {
@@ -72,7 +77,7 @@ async function createPreview() {
 // The fault controls and the browser tests use `window.preview`. With `?paused`, they mount the app themselves.
 createPreview().then(preview => {
   window.preview = preview;
-  if (window.location.search !== '?paused') {
+  if (!searchParams.has('paused')) {
     preview.mountApp();
   }
 });

@@ -1,4 +1,3 @@
-import { systemClock } from '../../src/platform/systemClock';
 import { openBrowserDatabase } from './browserDatabase';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { createMemoryFileSystem } from './memoryFileSystem';
@@ -19,13 +18,16 @@ function downloadFile(fileName, mimeType, text) {
 }
 
 /** @returns {Promise<import('../../src/types/platform').PlatformAdapters>} */
-export async function createBrowserAdapters({ bleTransport, permissions }) {
-  const fileSystem = createMemoryFileSystem(systemClock);
+export async function createBrowserAdapters(
+  clock,
+  { bleTransport, permissions },
+) {
+  const fileSystem = createMemoryFileSystem(clock);
   return {
     bleTransport,
     permissions,
     fileSystem,
-    clock: systemClock,
+    clock,
     database: await openBrowserDatabase(),
     preferenceStorage: {
       getItem: async key => localStorage.getItem(key),
@@ -38,6 +40,9 @@ export async function createBrowserAdapters({ bleTransport, permissions }) {
     haptics: { notifySuccess: () => navigator.vibrate?.(20) },
     appState: { isForeground, subscribe: subscribeToVisibility },
     getLocale: () => navigator.language,
+    setColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme = colorScheme ?? 'light dark';
+    },
     DateTimePicker: BrowserDateTimePicker,
     chartFonts: {
       sans: '/fonts/Inter-Regular.ttf',

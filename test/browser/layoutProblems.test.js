@@ -32,6 +32,14 @@ test.each([
   },
 );
 
+test('the layout check finds a number that is wider than its input', async () => {
+  await page.setContent('<input style="width: 20px" value="-20.5">');
+
+  expect(await page.evaluate(findTextProblems)).toEqual([
+    'clipped input: -20.5',
+  ]);
+});
+
 test('the layout check finds a control without a role, a label or room for a thumb', async () => {
   await page.setContent('<div tabindex="0">Save</div>');
 

@@ -1,8 +1,9 @@
 import { DAY_MS } from '../../../src/utils/timing';
 import { dragTouches } from '../support/previewPage';
+import { SCENE_START_TIME_MS } from '../support/scenes';
 
 const BMS_NAME = 'JK_PB2A16S20P';
-const THREE_DAYS_AGO = Date.now() - 3 * DAY_MS;
+const THREE_DAYS_AGO = SCENE_START_TIME_MS - 3 * DAY_MS;
 
 export const SCENES = [
   {

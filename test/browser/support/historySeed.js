@@ -3,13 +3,13 @@
  * and a spike of cell 7, and takes the device out of range so that no live point changes it.
  */
 export async function prepareHistory(
-  { environment },
+  { environment, platformAdapters },
   { deviceService, historyService },
 ) {
   const INTERVAL_S = 120;
   const POINTS_PER_HOUR = 3600 / INTERVAL_S;
   const POINT_COUNT = 72 * POINTS_PER_HOUR;
-  const endTs = Date.now();
+  const endTs = platformAdapters.clock.now();
 
   const createPoint = age => {
     const phase = (age / (14 * POINTS_PER_HOUR)) * 2 * Math.PI + 1;

@@ -72,9 +72,11 @@ export function findTextProblems() {
     }
   }
   for (const input of document.querySelectorAll('input')) {
+    // A long name scrolls within its field, but a number must be visible as a whole.
+    const isNumber = /^[-−]?[\d.,]+$/.test(input.value);
     if (
-      input.inputMode === 'decimal' &&
-      input.scrollWidth > input.clientWidth + TOLERANCE
+      (isNumber && input.scrollWidth > input.clientWidth + TOLERANCE) ||
+      input.scrollHeight > input.clientHeight + TOLERANCE
     ) {
       problems.push(`clipped input: ${input.value}`);
     }

@@ -1,9 +1,10 @@
 import { LANGUAGE_NAMES } from '../../../src/config/languages';
 import { findControlProblems, findTextProblems } from './layoutProblems';
-import { launchBrowser, VIEWPORTS } from './previewPage';
+import { launchBrowser, VIEWPORTS, waitForFrames } from './previewPage';
 import { loadScenes, runScene } from './scenes';
 
-const LAYOUT_DURATION_MS = 250;
+// A view that measures itself renders again in a later frame.
+const LAYOUT_FRAME_COUNT = 3;
 
 // English comes last, since the scene continues in it.
 const LANGUAGES = Object.keys(LANGUAGE_NAMES).reverse();
@@ -15,7 +16,7 @@ async function findProblemsInEachLanguage(page) {
       locale => window.preview.setPhoneLocale(locale),
       language,
     );
-    await page.waitForTimeout(LAYOUT_DURATION_MS);
+    await waitForFrames(page, LAYOUT_FRAME_COUNT);
     const textProblems = await page.evaluate(findTextProblems);
     problems.push(...textProblems.map(problem => `${language}, ${problem}`));
   }

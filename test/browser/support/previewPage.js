@@ -47,6 +47,7 @@ export async function openPreview(
     fontScale = 1,
     deviceScaleFactor = 1,
     locale = 'en-GB',
+    startTimeMs = Date.now(),
     seed = {},
     prepare = () => {},
     ...contextOptions
@@ -64,7 +65,7 @@ export async function openPreview(
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.goto(`${url}/app?paused`);
+  await page.goto(`${url}/app?paused&startTimeMs=${startTimeMs}`);
   await page.waitForFunction(() => window.preview);
   if (fontScale !== 1) {
     await page.evaluate(emulateFontScale, fontScale);
@@ -76,6 +77,14 @@ export async function openPreview(
   })()`);
   return page;
 }
+
+/** Waits until the page has drawn `frameCount` frames, which takes longer on a slower machine. */
+export const waitForFrames = (page, frameCount) =>
+  page.evaluate(async count => {
+    for (let index = 0; index < count; index++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, frameCount);
 
 const MOVE_STEP_COUNT = 12;
 

@@ -1,10 +1,14 @@
 import { readdirSync } from 'fs';
 import path from 'path';
 import { createI18n } from '../../../src/locales/createI18n';
-import { openPreview } from './previewPage';
+import { openPreview, waitForFrames } from './previewPage';
 
 const SCENE_DIRECTORY = path.join(__dirname, '../scenes');
 const SETTLE_DURATION_MS = 600;
+const SETTLE_FRAME_COUNT = 3;
+
+/** A Wednesday afternoon in September, local time: the longest names of a day and a month. */
+export const SCENE_START_TIME_MS = new Date(2027, 8, 22, 15, 20).getTime();
 
 /**
  * A walk through screens and states in any language, for the screenshots and the layout test.
@@ -52,9 +56,13 @@ function createDriver(page, t, onCapture) {
       await page.mouse.move(width / 2, height * 0.6);
       await page.mouse.wheel(0, distance);
     },
+    /** The app's clock is paused meanwhile, so no state expires while a slow machine examines it. */
     async capture(stateName) {
       await page.waitForTimeout(SETTLE_DURATION_MS);
+      await page.evaluate(() => window.preview.platformAdapters.clock.pause());
+      await waitForFrames(page, SETTLE_FRAME_COUNT);
       await onCapture(stateName, page);
+      await page.evaluate(() => window.preview.platformAdapters.clock.resume());
     },
   };
 }
@@ -67,6 +75,7 @@ export async function runScene(
 ) {
   const page = await openPreview(browser, {
     ...previewOptions,
+    startTimeMs: SCENE_START_TIME_MS,
     prepare: scene.prepare,
     seed: {
       ...scene.seed,
