@@ -77,11 +77,14 @@ export async function renderHistory({
   await app.openTab('History');
 
   async function openDropdown(name) {
-    fireEvent.press(
-      screen.getByLabelText(new RegExp(`^${name}, (?!.*flatlist)`)),
-    );
+    fireEvent.press(screen.getByLabelText(new RegExp(`^${name}, `)));
     await app.advanceTime();
-    return within(screen.getByLabelText(/flatlist$/));
+    return within(
+      screen.UNSAFE_getByProps({
+        role: 'radiogroup',
+        accessibilityLabel: name,
+      }),
+    );
   }
 
   async function performGesture(testId, events) {

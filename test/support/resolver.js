@@ -1,8 +1,10 @@
 const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
-// The CommonJS build of gesture-handler is not workletized, so use its source entry.
+// The CommonJS build of gesture-handler is not workletized, and that of element-dropdown is not patched.
+const SOURCE_PACKAGES = /react-native-(gesture-handler|element-dropdown)/;
+
 const selectEntryPoint = (manifest, packageDirectory) =>
-  packageDirectory.includes('react-native-gesture-handler')
+  SOURCE_PACKAGES.test(packageDirectory)
     ? { ...manifest, main: manifest['react-native'] }
     : manifest;
 

@@ -41,6 +41,7 @@ export default function OptionDropdown({ name, options, value, onChange }) {
       value={value}
       placeholder={selectedOption.label}
       onChange={onChange}
+      flatListProps={{ role: 'radiogroup', accessibilityLabel: name }}
       maxHeight={MAX_LIST_HEIGHT}
       activeColor={colors.surfaceVariant}
       style={[

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -5,15 +6,26 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme/dimensions';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import ThemedText from '../common/ThemedText';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+// In a lower window, stacked buttons would leave no room above the keyboard.
+const MIN_STACKED_FOOTER_WINDOW_HEIGHT = 500;
+const SLIDE_DISTANCE = 160;
+const SLIDE_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
 
 /**
  * A modal sheet, open while it is mounted. Without `onDismiss` only its own buttons close it.
@@ -22,14 +34,30 @@ const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 export default function BottomSheet({
   title,
   message,
-  onDismiss = () => {},
+  onDismiss,
   footer,
   children,
 }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isFooterRow =
+    useWindowDimensions().height < MIN_STACKED_FOOTER_WINDOW_HEIGHT;
   const isMotionReduced = useReducedMotion();
+  const slideOffset = useSharedValue(isMotionReduced ? 0 : SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: slideOffset.get() }],
+  }));
+
+  useEffect(() => {
+    slideOffset.set(withTiming(0, SLIDE_TIMING));
+  }, [slideOffset]);
+
+  const backdropInsets = {
+    paddingTop: insets.top + SPACING.lg,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Modal
       transparent
@@ -37,20 +65,27 @@ export default function BottomSheet({
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={ORIENTATIONS}
-      onRequestClose={onDismiss}
+      onRequestClose={() => onDismiss?.()}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + SPACING.lg }]}
+        style={[styles.backdrop, backdropInsets]}
       >
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
+        {onDismiss && (
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <Animated.View
+          onAccessibilityEscape={onDismiss}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom + SPACING.md },
+            slideStyle,
+          ]}
         >
           <View style={styles.handle} />
           <ScrollView
@@ -67,8 +102,12 @@ export default function BottomSheet({
             </View>
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+          {footer && (
+            <View style={[styles.footer, isFooterRow && styles.footerRow]}>
+              {footer}
+            </View>
+          )}
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -112,4 +151,5 @@ const createStyles = ({ colors, radii }) =>
       paddingHorizontal: SPACING.xl,
       paddingTop: SPACING.sm,
     },
+    footerRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
   });

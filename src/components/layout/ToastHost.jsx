@@ -31,7 +31,12 @@ export default function ToastHost() {
     if (toast === null) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(t(toast.titleKey, toast.values));
+    AccessibilityInfo.announceForAccessibility(
+      [toast.titleKey, toast.messageKey]
+        .filter(Boolean)
+        .map(key => t(key, toast.values))
+        .join('. '),
+    );
     const timerId = clock.setTimeout(
       () => dismissToast(),
       VISIBLE_DURATIONS_MS[toast.tone],
