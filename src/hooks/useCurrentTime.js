@@ -1,20 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer } from 'react';
+import useIsScreenVisible from './useIsScreenVisible';
 import usePlatform from './usePlatform';
 
 /** Returns the time in ms, and renders again every `intervalMs` while the screen is visible. */
 export default function useCurrentTime(intervalMs) {
   const { clock } = usePlatform();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const [tickCount, countTick] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
-    if (!isFocused) {
+    if (!isVisible) {
       return undefined;
     }
     const timerId = clock.setTimeout(countTick, intervalMs);
     return () => clock.clearTimeout(timerId);
-  }, [clock, intervalMs, isFocused, tickCount]);
+  }, [clock, intervalMs, isVisible, tickCount]);
 
   return clock.now();
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { SPACING } from '../../config/theme/dimensions';
+import useIsScreenVisible from '../../hooks/useIsScreenVisible';
 import useThemedStyles from '../../hooks/useThemedStyles';
 
 const MIN_OPACITY = 0.3;
@@ -19,19 +19,19 @@ const MAX_OPACITY = 0.7;
 export default function SkeletonBlocks({ heights, columnCount = 1 }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const opacity = useSharedValue(MAX_OPACITY);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    if (isFocused) {
+    if (isVisible) {
       opacity.set(MAX_OPACITY);
       opacity.set(
         withRepeat(withTiming(MIN_OPACITY, { duration: 1000 }), -1, true),
       );
     }
     return () => cancelAnimation(opacity);
-  }, [isFocused, opacity]);
+  }, [isVisible, opacity]);
 
   return (
     <Animated.View

@@ -12,6 +12,8 @@ import { SPACING } from '../../config/theme/dimensions';
 import useActiveDevice from '../../hooks/useActiveDevice';
 import useContentStyle from '../../hooks/useContentStyle';
 import useDashboardEditor from '../../hooks/useDashboardEditor';
+import useDevices from '../../hooks/useDevices';
+import { getDeviceLabel } from '../../utils/deviceLabel';
 
 const TILE_SIZES = ['small', 'large'];
 
@@ -20,6 +22,7 @@ export default function DashboardEditorScreen({ navigation }) {
   const contentStyle = useContentStyle();
   const scrollViewRef = useAnimatedRef();
   const device = useActiveDevice();
+  const { devices } = useDevices();
   const {
     profile,
     tiles,
@@ -33,7 +36,7 @@ export default function DashboardEditorScreen({ navigation }) {
     <ScreenLayout
       isScrollable={false}
       title={t('dashboardEditor.title')}
-      subtitle={device.name}
+      subtitle={getDeviceLabel(device, devices)}
       onBack={navigation.goBack}
       actions={
         <ActionButton
