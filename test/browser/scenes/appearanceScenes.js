@@ -50,10 +50,9 @@ export const SCENES = [
   {
     name: 'appearance-database-corrupt',
     seed: { devices: DEVICES },
-    prepare({ platformAdapters }) {
-      platformAdapters.database.executeBatch = async () => {
-        throw new Error('database disk image is malformed');
-      };
+    prepare: ({ platformAdapters }) => {
+      platformAdapters.database.executeBatch = () =>
+        Promise.reject(new Error('database disk image is malformed'));
     },
     async run({ t, waitForText, capture }) {
       await waitForText(t('startup.databaseCorrupt.title'));
