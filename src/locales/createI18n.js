@@ -1,8 +1,19 @@
 import { createInstance } from 'i18next';
 import { FALLBACK_LANGUAGE } from '../config/languages';
 import en from './en';
+import es from './es';
+import fr from './fr';
+import it from './it';
+import pl from './pl';
 
-const RESOURCES = { en: { translation: en } };
+/** English is the source. The other languages are machine-translated. */
+const RESOURCES = {
+  en: { translation: en },
+  pl: { translation: pl },
+  es: { translation: es },
+  fr: { translation: fr },
+  it: { translation: it },
+};
 
 /** Creates an i18next instance that can translate at once. */
 export function createI18n(language) {
