@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import useDirectLink from '../../hooks/useDirectLink';
 import StateMessage from '../common/StateMessage';
 
 /** Reads a device's settings again as soon as its link allows. `deviceSettings` is the result of `useDeviceSettings`. */
@@ -8,7 +7,6 @@ export default function UnverifiedSettingsState({ deviceSettings }) {
   const { t } = useTranslation();
   const { canRead, connectDevice, deviceLabel, refreshSettings, status } =
     deviceSettings;
-  useDirectLink(deviceSettings.device.id);
 
   useEffect(() => {
     if (canRead) {

@@ -8,6 +8,7 @@ import SettingsPlaceholder from '../../components/settings/SettingsPlaceholder';
 import UnverifiedSettingsState from '../../components/settings/UnverifiedSettingsState';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useDeviceSettings from '../../hooks/useDeviceSettings';
+import useDirectLink from '../../hooks/useDirectLink';
 import useFormatter from '../../hooks/useFormatter';
 import { MINUTE_MS } from '../../utils/timing';
 import SettingsTransfer from './SettingsTransfer';
@@ -24,6 +25,7 @@ export default function SettingsCopyScreen({ navigation, route }) {
   if (source.settings?.isVerified && source.settings !== verifiedSettings) {
     setVerifiedSettings(source.settings);
   }
+  useDirectLink(sourceDeviceId, verifiedSettings === null);
   const header = {
     title: t('settings.transfer.copyTitle', { name: source.deviceLabel }),
     onBack: navigation.goBack,
