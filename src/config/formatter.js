@@ -6,6 +6,12 @@ import { QUANTITIES } from './quantities';
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00A0';
 
+const BYTE_UNITS = [
+  { name: 'kilobyte', size: 1e3, decimals: 0 },
+  { name: 'megabyte', size: 1e6, decimals: 1 },
+  { name: 'gigabyte', size: 1e9, decimals: 1 },
+];
+
 const DATE_FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
   timeWithSeconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
@@ -27,7 +33,7 @@ function memoizeByKey(createValue) {
   };
 }
 
-function createNumberFormatter({ locale, tempUnit }) {
+function createNumberFormatter({ locale, tempUnit, t }) {
   const getNumberFormat = memoizeByKey(
     decimals =>
       new Intl.NumberFormat(locale, {
@@ -85,12 +91,13 @@ function createNumberFormatter({ locale, tempUnit }) {
         ...overrides,
       }),
 
-    formatByteCount: byteCount =>
-      formatWithUnit(
-        byteCount < 1e6
-          ? { value: byteCount / 1e3, unit: 'kB', decimals: 0 }
-          : { value: byteCount / 1e6, unit: 'MB', decimals: 1 },
-      ).text,
+    formatByteCount(byteCount) {
+      const { name, size, decimals } =
+        BYTE_UNITS.find(byteUnit => byteCount < 1000 * byteUnit.size) ??
+        BYTE_UNITS.at(-1);
+      const unit = t(`common.byteUnits.${name}`);
+      return formatWithUnit({ value: byteCount / size, unit, decimals }).text;
+    },
   };
 }
 
@@ -160,7 +167,7 @@ export function createFormatter({ locale, tempUnit, t }) {
   return {
     locale,
     tempUnit,
-    ...createNumberFormatter({ locale, tempUnit }),
+    ...createNumberFormatter({ locale, tempUnit, t }),
     ...createTimeFormatter({ locale, t }),
   };
 }

@@ -61,3 +61,11 @@ test('counts days by the calendar, not by 24 hours', () => {
 
   expect(formatter.formatDay(nowMs - 20 * MINUTE_MS, nowMs)).toBe('Yesterday');
 });
+
+test.each([
+  [412e3, '412\u00A0kB'],
+  [1e6, '1.0\u00A0MB'],
+  [31.9e9, '31.9\u00A0GB'],
+])('formats %d bytes as %s', (byteCount, expectedText) => {
+  expect(formatter.formatByteCount(byteCount)).toBe(expectedText);
+});
