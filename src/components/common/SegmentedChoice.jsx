@@ -1,12 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../config/theme/dimensions';
+import useMeasuredWidth from '../../hooks/useMeasuredWidth';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import ScalePressable from './ScalePressable';
 import ThemedText from './ThemedText';
 
 const INSET = 3;
+const MAX_FONT_SCALE = 1.4;
+const AVERAGE_CHARACTER_WIDTH = 7.5;
 
-/** A single choice among a few short `options`, each `{ value, label }`. `label` names the group for screen readers. */
+const estimateSegmentWidth = (label, fontScale) =>
+  label.length * AVERAGE_CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) +
+  2 * (INSET + SPACING.sm);
+
+/**
+ * A single choice among a few short `options`, each `{ value, label }`. `label` names the group for screen readers.
+ * The segments are equally wide, unless a label needs more than its share.
+ */
 export default function SegmentedChoice({
   label,
   options,
@@ -15,8 +25,21 @@ export default function SegmentedChoice({
   style,
 }) {
   const styles = useThemedStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
+  const [width, handleLayout] = useMeasuredWidth();
+  const hasEqualSegments =
+    width === 0 ||
+    options.every(
+      option =>
+        estimateSegmentWidth(option.label, fontScale) <= width / options.length,
+    );
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      onLayout={handleLayout}
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, style]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -26,13 +49,13 @@ export default function SegmentedChoice({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasEqualSegments && styles.equalSegment]}
           >
             <View style={[styles.fill, isSelected && styles.selectedFill]}>
               <ThemedText
                 variant="labelStrong"
                 color={isSelected ? 'onPrimary' : 'onSurface'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}
@@ -58,6 +81,7 @@ const createStyles = ({ colors, radii }) =>
       minHeight: MIN_TOUCH_SIZE,
       padding: INSET,
     },
+    equalSegment: { flexBasis: 0 },
     fill: {
       flexGrow: 1,
       justifyContent: 'center',

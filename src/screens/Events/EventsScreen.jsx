@@ -9,6 +9,7 @@ import useCurrentTime from '../../hooks/useCurrentTime';
 import useDevices from '../../hooks/useDevices';
 import usePlatform from '../../hooks/usePlatform';
 import useTimeline from '../../hooks/useTimeline';
+import { getDeviceLabel } from '../../utils/deviceLabel';
 import { MINUTE_MS } from '../../utils/timing';
 
 const SKELETON_HEIGHTS = [132, 132, 132];
@@ -17,7 +18,8 @@ export default function EventsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const { deviceId } = route.params;
-  const device = useDevices().devices.find(({ id }) => id === deviceId);
+  const { devices } = useDevices();
+  const device = devices.find(({ id }) => id === deviceId);
   const { entries, hasFailed, reloadTimeline, loadNextPage } =
     useTimeline(deviceId);
   const nowTs = useCurrentTime(MINUTE_MS);
@@ -69,7 +71,7 @@ export default function EventsScreen({ navigation, route }) {
   return (
     <ScreenLayout
       title={t('events.title')}
-      subtitle={device?.name}
+      subtitle={device && getDeviceLabel(device, devices)}
       onBack={navigation.goBack}
       isScrollable={!entries?.length}
     >

@@ -45,7 +45,7 @@ export default function HealthScreen({ navigation, route }) {
   return (
     <ScreenLayout
       title={t('health.title')}
-      subtitle={deviceSettings.device?.name}
+      subtitle={deviceSettings.deviceLabel}
       onBack={navigation.goBack}
     >
       {renderContent()}

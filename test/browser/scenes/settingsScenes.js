@@ -18,6 +18,11 @@ const goBack = ({ page, t }) =>
 const openGroup = ({ t, tap }, group) =>
   tap(t(`settings.groups.${group}`), 'tab');
 
+const waitUntilToastIsHidden = ({ page, t }) =>
+  page
+    .getByRole('button', { name: t('common.close') })
+    .waitFor({ state: 'hidden' });
+
 export const SCENES = [
   {
     name: 'settings-editor',
@@ -74,7 +79,7 @@ export const SCENES = [
       await tap(t('settings.review.confirm'));
       await waitForText(t('settings.toasts.written.message'));
       await capture('settings-written');
-      await tap(t('common.close'));
+      await waitUntilToastIsHidden(driver);
 
       await tap(t('settings.backups.open'));
       await tap(t('settings.backups.create'));
@@ -82,7 +87,7 @@ export const SCENES = [
       await capture('settings-backup-name');
       await tap(t('common.save'));
       await waitForText(t('settings.toasts.backupSaved'));
-      await tap(t('common.close'));
+      await waitUntilToastIsHidden(driver);
       await capture('settings-backups');
 
       await driver.page
