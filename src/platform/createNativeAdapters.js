@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { appState } from './appState';
 import { createBleTransport } from './ble/bleTransport';
 import { createDatabase } from './database';
@@ -33,6 +33,8 @@ export function createNativeAdapters() {
     haptics,
     permissions,
     preferenceStorage: AsyncStorage,
+    setColorScheme: colorScheme =>
+      Appearance.setColorScheme(colorScheme ?? 'unspecified'),
     shareSheet,
   };
 }

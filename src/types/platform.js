@@ -13,6 +13,7 @@
  * @property {Clock} clock
  * @property {AppState} appState
  * @property {() => string} getLocale The phone's BCP 47 locale, such as `pl-PL`.
+ * @property {(colorScheme: 'light'|'dark'|null) => void} setColorScheme For native dialogs and the keyboard. Null follows the phone.
  * @property {import('react').ComponentType<DateTimePickerProps>} DateTimePicker
  * @property {{sans: number|string, monospace: number|string}} chartFonts Sources for Skia's `useFont`.
  */

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 import { trigger } from 'react-native-haptic-feedback';
 import { openDatabase } from 'react-native-sqlite-storage';
@@ -33,6 +34,12 @@ it('stores preferences', async () => {
 it('plays the success haptic', () => {
   createNativeAdapters().haptics.notifySuccess();
   expect(trigger).toHaveBeenCalledWith('notificationSuccess');
+});
+
+it("returns native views to the phone's colour scheme", () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  createNativeAdapters().setColorScheme(null);
+  expect(setColorScheme).toHaveBeenCalledWith('unspecified');
 });
 
 it('returns the locale as a BCP 47 tag', () => {

@@ -32,7 +32,7 @@ export function createPreferenceStorage() {
 
 /**
  * Creates a phone with empty storage, in simulated time, among the simulated devices.
- * `outputs` records the shared files and the haptic feedback. Other options go to `createSimulatedEnvironment`.
+ * `outputs` records the shared files, the haptic feedback and the colour scheme of native views. Other options go to `createSimulatedEnvironment`.
  */
 export async function createTestPhone({
   startTimeMs,
@@ -46,7 +46,7 @@ export async function createTestPhone({
     ...environmentOptions,
   });
   const fileSystem = createMemoryFileSystem(clock);
-  const outputs = { sharedFiles: [], hapticCount: 0 };
+  const outputs = { sharedFiles: [], hapticCount: 0, colorScheme: null };
   const platformAdapters = {
     clock,
     fileSystem,
@@ -65,6 +65,9 @@ export async function createTestPhone({
       },
     },
     haptics: { notifySuccess: () => outputs.hapticCount++ },
+    setColorScheme(colorScheme) {
+      outputs.colorScheme = colorScheme;
+    },
     // A host element: a test finds it with `UNSAFE_getByType('DateTimePicker')` and fires `confirm`.
     DateTimePicker: 'DateTimePicker',
     chartFonts: { sans: 'sans.ttf', monospace: 'monospace.ttf' },

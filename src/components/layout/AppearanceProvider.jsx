@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -11,7 +11,7 @@ import { createI18n } from '../../locales/createI18n';
 
 /** Provides the theme, the translations and the formatter that `preferences` select. */
 export default function AppearanceProvider({ preferences, children }) {
-  const { getLocale } = usePlatform();
+  const { getLocale, setColorScheme } = usePlatform();
   const theme = resolveTheme(preferences.theme, useColorScheme());
   const { language, locale } = resolveLanguage(
     preferences.language,
@@ -23,6 +23,14 @@ export default function AppearanceProvider({ preferences, children }) {
     () => createFormatter({ locale, tempUnit, t: i18n.t }),
     [i18n, locale, tempUnit],
   );
+
+  const themeColorScheme = theme.dark ? 'dark' : 'light';
+  const forcedColorScheme =
+    preferences.theme === 'system' ? null : themeColorScheme;
+  useEffect(() => {
+    setColorScheme(forcedColorScheme);
+  }, [forcedColorScheme, setColorScheme]);
+
   return (
     <I18nextProvider i18n={i18n}>
       <FormatterContext value={formatter}>

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 /**
  * Android has no combined picker, so the date dialog is followed by the time dialog.
- * Both follow the system's language and colour scheme.
+ * Both follow the system's language and the app's colour scheme.
  *
  * @param {import('../../types/platform').DateTimePickerProps} props
  */
