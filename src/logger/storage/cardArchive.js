@@ -8,8 +8,8 @@ import {
   iterateSectorRecords,
 } from './sector';
 
-/** The SDK cannot report a card's free space, so the archive has a fixed quota. */
-const QUOTA_BYTE_COUNT = 1024 ** 3;
+/** The SDK cannot report a card's free space, so the archive has a fixed quota: the whole sectors in 1 GB. */
+const QUOTA_BYTE_COUNT = Math.floor(1e9 / SECTOR_LENGTH) * SECTOR_LENGTH;
 
 /**
  * Opens the card's copy of log `logId`: one file of completed flash sectors, oldest first.

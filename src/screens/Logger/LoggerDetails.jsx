@@ -118,6 +118,14 @@ export default function LoggerDetails({ logger, name }) {
               onChangeRetention={() => navigation.navigate('AppSettings')}
             />
           )}
+          {state.lastSyncTs !== null && (
+            <ActionButton
+              variant="text"
+              label={t('logger.sync.restart')}
+              disabled={state.operationType === 'sync'}
+              onPress={actions.resync}
+            />
+          )}
           <ColumnGrid minColumnWidth={320} maxColumnCount={2}>
             <StorageSection status={status} />
             <RecordingSection
@@ -126,12 +134,6 @@ export default function LoggerDetails({ logger, name }) {
               onChange={type => setChoice({ type })}
             />
           </ColumnGrid>
-          <ActionButton
-            variant="text"
-            label={t('logger.sync.restart')}
-            disabled={state.operationType === 'sync'}
-            onPress={actions.resync}
-          />
           <ActionButton
             variant="dangerText"
             label={t('logger.erase.action')}

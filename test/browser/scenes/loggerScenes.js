@@ -49,6 +49,7 @@ export const SCENES = [
       await callLogger(driver, 'pressButton');
       await waitForText(t('logger.prompts.scanning'));
       await capture('logger-scanning');
+      await waitForText(t('logger.toasts.configured'));
       await waitForText(t('logger.recording.states.connected'));
       await capture('logger-recording');
       await tap(t('common.back'));
