@@ -17,7 +17,8 @@ export function createSessionPool(clock) {
       sessionsByBleId.set(bleId, sessions);
 
       async function ensureExclusiveAccess() {
-        for (const earlierSession of earlierSessions) {
+        // The new session keeps this closure, so a full array would chain every session ever opened.
+        for (const earlierSession of earlierSessions.splice(0)) {
           if (earlierSession.isOpen()) {
             throw new CodedError('connectFailed', `${bleId} is in use.`);
           }
