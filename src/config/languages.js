@@ -16,8 +16,8 @@ export const FALLBACK_LANGUAGE = 'en';
 export function resolveLanguage(preferredLanguage, phoneLocale) {
   const [phoneLanguage] = phoneLocale.split('-');
   const language =
-    preferredLanguage ??
-    (phoneLanguage in LANGUAGE_NAMES ? phoneLanguage : FALLBACK_LANGUAGE);
+    [preferredLanguage, phoneLanguage].find(code => code in LANGUAGE_NAMES) ??
+    FALLBACK_LANGUAGE;
   return {
     language,
     locale: language === phoneLanguage ? phoneLocale : language,

@@ -1,27 +1,28 @@
 import { createInstance } from 'i18next';
 import { FALLBACK_LANGUAGE } from '../config/languages';
-import en from './en';
-import es from './es';
-import fr from './fr';
-import it from './it';
-import pl from './pl';
 
-/** English is the source. The other languages are machine-translated. */
-const RESOURCES = {
-  en: { translation: en },
-  pl: { translation: pl },
-  es: { translation: es },
-  fr: { translation: fr },
-  it: { translation: it },
+/**
+ * Each `require` runs on first use, so the launch evaluates no unused language.
+ * English is the source. The other languages are machine-translated.
+ */
+const TEXT_LOADERS = {
+  en: () => require('./en').default,
+  pl: () => require('./pl').default,
+  es: () => require('./es').default,
+  fr: () => require('./fr').default,
+  it: () => require('./it').default,
 };
 
-/** Creates an i18next instance that can translate at once. */
+/** Creates an i18next instance that can translate into `language` at once. */
 export function createI18n(language) {
   const i18n = createInstance();
   i18n.init({
     lng: language,
     fallbackLng: FALLBACK_LANGUAGE,
-    resources: RESOURCES,
+    resources: {
+      [FALLBACK_LANGUAGE]: { translation: TEXT_LOADERS[FALLBACK_LANGUAGE]() },
+      [language]: { translation: TEXT_LOADERS[language]() },
+    },
     initAsync: false,
     // React Native renders strings as text, and a device name can hold any character.
     interpolation: { escapeValue: false },

@@ -17,3 +17,7 @@ test('a chosen language also decides the number format', () => {
     locale: 'pl',
   });
 });
+
+test("a stored language that the app lacks gives way to the phone's", () => {
+  expect(resolveLanguage('de', 'it-IT').language).toBe('it');
+});
