@@ -145,6 +145,22 @@ describe('a corrupt page that recording reaches after the launch', () => {
   });
 });
 
+test('a full disk is reported once, and not again by a new link', async () => {
+  app = await renderApp({ seed: SEED });
+  jest
+    .spyOn(app.platformAdapters.database, 'executeBatch')
+    .mockRejectedValue(new Error('database or disk is full'));
+  await app.advanceTime(CONNECTION_DURATION_MS);
+  expect(screen.getByText('History is not being saved')).toBeOnTheScreen();
+  await app.press('Close');
+
+  await app.perform(() => app.faults.dropLink());
+  await app.advanceTime(2 * CONNECTION_DURATION_MS);
+
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+  expect(screen.queryByText(/storage/)).toBeNull();
+});
+
 describe('a rendering error', () => {
   const countPoints = async () =>
     (

@@ -11,7 +11,7 @@ import { runWriteTransaction } from './writeTransaction';
 /**
  * Keeps each device's last settings, backups and change log, and is the only code that writes a setting.
  * Events, each with the deviceId first: `settings(StoredSettings)`, `writeReport(WriteReport)`,
- * `changeResolved(ChangeLogEntry)`, `recordsChanged` and `storageError(error)`.
+ * `changeResolved(ChangeLogEntry)` and `recordsChanged`.
  */
 export function createSettingsService({
   appState,
@@ -50,7 +50,8 @@ export function createSettingsService({
           shouldStore() &&
           getRecords(deviceId).saveSingleRead(read, { isRelayed }),
       )
-      .catch(error => emitter.emit('storageError', deviceId, error));
+      // The next read is stored again, and recordingService tells the user about a full disk.
+      .catch(() => {});
   }
 
   function requireSession(deviceId) {

@@ -77,7 +77,6 @@ export function subscribeToServices({ settingsService }, dispatch) {
   settingsService.on('recordsChanged', deviceId =>
     dispatch(loadSettingsRecords(deviceId)),
   );
-  settingsService.on('storageError', () => dispatch(showSaveFailure()));
   settingsService.on('changeResolved', (deviceId, { key, status }) => {
     dispatch(changeResolved({ deviceId, status }));
     dispatch(
