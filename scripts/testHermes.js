@@ -6,6 +6,7 @@ import { buildSync } from 'esbuild';
 
 const NODE_BUNDLE_PATH = 'build/hermes/node.js';
 const HERMES_BUNDLE_PATH = 'build/hermes/hermes.js';
+const TIME_ZONE = 'Europe/Warsaw';
 const HERMES_PATHS = {
   darwin: 'node_modules/hermes-engine-cli/osx-bin/hermes',
   linux: 'node_modules/hermes-engine-cli/linux64-bin/hermes',
@@ -36,6 +37,7 @@ const runScenarios = (enginePath, engineArguments) =>
   JSON.parse(
     execFileSync(enginePath, engineArguments, {
       encoding: 'utf8',
+      env: { ...process.env, TZ: TIME_ZONE },
       maxBuffer: Infinity,
       stdio: ['ignore', 'pipe', 'inherit'],
     }),

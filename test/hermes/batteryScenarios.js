@@ -1,3 +1,5 @@
+import { createBankFindingsTracker } from '../../src/battery/bankFindings';
+import { computeBankTotals } from '../../src/battery/bankTotals';
 import { getCellStatistics } from '../../src/battery/cellStatistics';
 import { estimateRemainingTime } from '../../src/battery/chargeState';
 import {
@@ -5,7 +7,10 @@ import {
   findUnsafeSettings,
 } from '../../src/battery/chemistryLimits';
 import { smoothCurrent } from '../../src/battery/currentSmoothing';
+import { analyzeCells } from '../../src/battery/health/cellAnalysis';
+import { analyzeWires } from '../../src/battery/health/wireAnalysis';
 import { evaluateEdits } from '../../src/battery/settingInput';
+import { createWritePlan } from '../../src/battery/writePlan';
 import { DEFAULT_SETTINGS } from '../../src/simulator/defaultSettings';
 import { READINGS } from './readings';
 
@@ -47,3 +52,47 @@ export const orderDependentEdits = () => [
 
 export const estimateRemainingTimes = () =>
   READINGS.map(reading => estimateRemainingTime(reading, reading.currentA));
+
+/** Most of these values break a range or an order constraint. */
+export const planConflictingWrites = () =>
+  SETTINGS.writableKeys.flatMap(key =>
+    [0.5, 1.2].map(factor =>
+      createWritePlan(SETTINGS, { [key]: DEFAULT_SETTINGS[key] * factor }),
+    ),
+  );
+
+export const sumBankReadings = () => [computeBankTotals(READINGS)];
+
+export function trackUnderloadedPack() {
+  const tracker = createBankFindingsTracker();
+  const snapshots = [-40, -40, -1].map((currentA, index) => ({
+    ...READINGS[0],
+    deviceId: `pack${index}`,
+    currentA,
+  }));
+  return [0, 10000, 30000].map(nowMs =>
+    tracker.updateFindings(snapshots, nowMs),
+  );
+}
+
+export const analyzeWireResistances = () => READINGS.map(analyzeWires);
+
+/** Cell 2 has extra resistance and cell 3 is low at both ends. */
+export function analyzeFaultyCells() {
+  const createBin = (zone, medianMv, currentA) => ({
+    zone,
+    socBand: 5,
+    isAtRest: currentA === 0,
+    durationS: 7200,
+    currentA,
+    cellMv: [0, currentA, zone === 'middle' ? 0 : -150, 1, -1].map(
+      deviationMv => medianMv + currentA / 2 + deviationMv,
+    ),
+  });
+  const bins = [
+    createBin('empty', 3050, -5),
+    ...[-60, 0, 40].map(currentA => createBin('middle', 3290, currentA)),
+    createBin('full', 3480, 5),
+  ];
+  return [analyzeCells(bins, 'lifepo4')];
+}

@@ -2,6 +2,8 @@
 import './installGlobals';
 import * as batteryScenarios from './batteryScenarios';
 import * as formattingScenarios from './formattingScenarios';
+import * as historyScenarios from './historyScenarios';
+import * as loggerScenarios from './loggerScenarios';
 import * as protocolScenarios from './protocolScenarios';
 
 // Prints one JSON object with the result of each scenario, for scripts/testHermes.js.
@@ -14,7 +16,9 @@ function preserveValue(key, value) {
 
 const scenarios = {
   ...protocolScenarios,
+  ...loggerScenarios,
   ...batteryScenarios,
+  ...historyScenarios,
   ...formattingScenarios,
 };
 const results = Object.fromEntries(

@@ -1,10 +1,11 @@
+import { range as createRange } from 'd3-array';
 import { concatBytes } from '../../src/protocol/jk/bytes';
 import { encodeSettingWrite } from '../../src/protocol/jk/commands';
 import { PROTOCOLS } from '../../src/protocol/jk/protocols';
 import { getSettingDefinitions } from '../../src/protocol/jk/settingsTable';
 import { createStreamDecoder } from '../../src/protocol/jk/streamDecoder';
-import { appendCrc32 } from '../../src/protocol/logger/crc32';
-import { decodeRecord, encodeRecord } from '../../src/protocol/logger/record';
+import { redactNotifications } from '../../src/protocol/jk/streamRedaction';
+import { createUartDecoder } from '../../src/protocol/jk/uart';
 import { DEFAULT_SETTINGS } from '../../src/simulator/defaultSettings';
 import {
   encodeAcknowledgement,
@@ -12,7 +13,8 @@ import {
   encodeDeviceInfoFrame,
   encodeSettingsFrame,
 } from '../../src/simulator/frameEncoder';
-import { READINGS, START_TIME_MS } from './readings';
+import { createSimulatedUartBms } from '../../src/simulator/simulatedUartBms';
+import { READINGS } from './readings';
 
 const CHUNK_SIZES = [1, 20, 128];
 const FIRMWARE_VERSIONS = {
@@ -37,13 +39,14 @@ function createStream(protocol) {
   ].reduce((stream, message) => concatBytes(stream, message));
 }
 
+const splitStream = (stream, chunkSize) =>
+  createRange(0, stream.length, chunkSize).map(offset =>
+    stream.subarray(offset, offset + chunkSize),
+  );
+
 function decodeInChunks(stream, chunkSize) {
   const decoder = createStreamDecoder();
-  const events = [];
-  for (let offset = 0; offset < stream.length; offset += chunkSize) {
-    events.push(...decoder.push(stream.subarray(offset, offset + chunkSize)));
-  }
-  return events;
+  return splitStream(stream, chunkSize).flatMap(chunk => decoder.push(chunk));
 }
 
 export const decodeBluetoothStreams = () =>
@@ -62,15 +65,21 @@ export const encodeSettingWrites = () =>
       ),
   );
 
-export const transcodeLoggerRecords = () =>
-  READINGS.map((reading, index) => {
-    const bytes = encodeRecord({
-      ...reading,
-      sequence: 0xffffffff - index,
-      bootId: 1,
-      targetId: 1,
-      ts: START_TIME_MS,
-      intervalS: 5,
+export const redactStreams = () =>
+  PROTOCOLS.flatMap(protocol =>
+    redactNotifications(splitStream(createStream(protocol), 128)),
+  );
+
+export function decodeUartResponses() {
+  const decoder = createUartDecoder();
+  const events = [];
+  const clock = { setTimeout: callback => callback() };
+  for (const reading of READINGS) {
+    const openSerialPort = createSimulatedUartBms({
+      clock,
+      getReading: () => reading,
     });
-    return { bytes: appendCrc32(bytes), record: decodeRecord(bytes) };
-  });
+    openSerialPort(bytes => events.push(...decoder.push(bytes))).write();
+  }
+  return events;
+}
