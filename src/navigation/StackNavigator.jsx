@@ -41,6 +41,12 @@ const STACK_SCREENS = {
   SettingsRestore: SettingsRestoreScreen,
 };
 
+// From iOS 26 a swipe anywhere goes back, which would compete with a row's swipe and a chart's pan.
+const SCREEN_OPTIONS = {
+  Devices: { fullScreenGestureEnabled: false },
+  KeptHistory: { fullScreenGestureEnabled: false },
+};
+
 /** Starts at the tabs, or at the Devices screen (route `Welcome`) while there is no battery to show. */
 export default function StackNavigator() {
   const { colors, dark } = useTheme();
@@ -68,7 +74,12 @@ export default function StackNavigator() {
         )}
         <Stack.Group navigationKey={String(hasActiveDevice)}>
           {Object.entries(STACK_SCREENS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={SCREEN_OPTIONS[name]}
+            />
           ))}
         </Stack.Group>
       </Stack.Navigator>
