@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -24,6 +25,8 @@ import ThemedText from '../common/ThemedText';
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 // In a lower window, stacked buttons would leave no room above the keyboard.
 const MIN_STACKED_FOOTER_WINDOW_HEIGHT = 500;
+// iOS drops a presentation that starts during another modal's transition, so there only the content animates.
+const MODAL_ANIMATION = Platform.select({ ios: 'none', default: 'fade' });
 const SLIDE_DISTANCE = 160;
 const SLIDE_TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
 
@@ -63,7 +66,7 @@ export default function BottomSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType={isMotionReduced ? 'none' : MODAL_ANIMATION}
       supportedOrientations={ORIENTATIONS}
       onRequestClose={() => onDismiss?.()}
     >
