@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { METRICS } from '../../config/metrics';
 import { QUANTITIES } from '../../config/quantities';
+import { SPACING } from '../../config/theme/dimensions';
 import useMeasuredWidth from '../../hooks/useMeasuredWidth';
 import useTrend from '../../hooks/useTrend';
 import Sparkline from './Sparkline';
@@ -15,7 +16,10 @@ function TileTrend({ deviceId, metricKey, isLarge, isStale }) {
   const [width, handleLayout] = useMeasuredWidth();
   const { decimals } = QUANTITIES[METRICS[metricKey].quantity];
   return (
-    <View onLayout={handleLayout} style={styles.frame}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.frame, isLarge && styles.largeFrame]}
+    >
       {width >= MIN_WIDTH && values.length > 1 && (
         <Sparkline
           values={values}
@@ -33,4 +37,5 @@ export default memo(TileTrend);
 
 const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 16, alignItems: 'flex-end' },
+  largeFrame: { marginLeft: SPACING.md },
 });

@@ -11,6 +11,9 @@ import ScreenLayout from '../../components/layout/ScreenLayout';
 import { components, termsByLicense } from '../../config/licenses.json';
 import useContentStyle from '../../hooks/useContentStyle';
 
+/** Lets a scoped package name wrap after its slash, at a zero-width space. */
+const formatPackageName = name => name.replace('/', '/\u200B');
+
 export default function AboutScreen({ navigation }) {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
@@ -30,7 +33,7 @@ export default function AboutScreen({ navigation }) {
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <ListRow
-            label={item.name}
+            label={formatPackageName(item.name)}
             description={item.license}
             onPress={() => setOpenComponent(item)}
           />
@@ -38,7 +41,7 @@ export default function AboutScreen({ navigation }) {
       />
       {openComponent && (
         <BottomSheet
-          title={openComponent.name}
+          title={formatPackageName(openComponent.name)}
           message={openComponent.copyright}
           onDismiss={closeSheet}
           footer={
