@@ -1,3 +1,4 @@
+import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { Dimensions } from 'react-native';
 import { createBrowserAdapters } from './adapters/browserAdapters';
@@ -69,7 +70,9 @@ async function createPreview() {
       Dimensions.get('window').fontScale = fontScale;
     },
     setPhoneLocale: locale =>
-      renderApp({ ...platformAdapters, getLocale: () => locale }),
+      flushSync(() =>
+        renderApp({ ...platformAdapters, getLocale: () => locale }),
+      ),
     mountApp: () => renderApp(platformAdapters),
   };
 }
