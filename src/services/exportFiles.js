@@ -1,4 +1,4 @@
-import { format as formatDate } from 'date-fns';
+import { lightFormat as formatDate } from 'date-fns/lightFormat';
 import { DAY_MS } from '../utils/timing';
 
 /** An app that received a file can still be reading it after the share sheet has closed. */

@@ -1,4 +1,4 @@
-import { format as formatDate } from 'date-fns';
+import { formatRFC3339 } from 'date-fns/formatRFC3339';
 import { SERIES } from '../../database/history/series';
 
 const LINE_END = '\r\n';
@@ -38,7 +38,8 @@ function formatValue(value, { metric }) {
 }
 
 /** Returns ISO 8601 with the UTC offset that was in force at `ts`. */
-const formatTimestamp = ts => formatDate(ts, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+const formatTimestamp = ts =>
+  formatRFC3339(ts, { fractionDigits: 3 }).replace('Z', '+00:00');
 
 /** Returns the lines of `points`, whose `values` are parallel to `seriesList`. */
 export function formatCsvRows(points, seriesList) {

@@ -1,5 +1,6 @@
-import { addDays, startOfDay } from 'date-fns';
 import { group as groupItems } from 'd3-array';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import { integrateSegments, sumEnergy } from '../../battery/energy';
 import { markGaps } from '../../battery/gaps';
 import {
