@@ -88,7 +88,7 @@ export function createDeviceRepository(database) {
       );
     },
 
-    /** Triggers delete the device's rows in all other tables, in the same transaction. */
+    /** Triggers delete the device's rows in the other tables, and queue its points and rollups for deletion. */
     async deleteDevice(id) {
       await database.executeSql('DELETE FROM device WHERE id = ?', [id]);
     },

@@ -45,14 +45,15 @@ export const HISTORY_SCHEMA = [
     is_charge INTEGER NOT NULL,
     PRIMARY KEY (device_key, end_ts)
   ) WITHOUT ROWID`,
+  'CREATE TABLE history_erasure (device_key INTEGER PRIMARY KEY)',
   // Every import writes a rollup, so this rolls back an import whose device was erased meanwhile.
   `CREATE TRIGGER require_history_device BEFORE INSERT ON history_rollup
   WHEN NOT EXISTS (SELECT 1 FROM device WHERE device_key = NEW.device_key) BEGIN
     SELECT RAISE(ABORT, 'history_rollup.device_key refers to no device');
   END`,
+  // historyErasure.js deletes the points and rollups. A device key is never reused.
   `CREATE TRIGGER delete_device_history AFTER DELETE ON device BEGIN
-    DELETE FROM history_point WHERE device_key = OLD.device_key;
-    DELETE FROM history_rollup WHERE device_key = OLD.device_key;
+    INSERT INTO history_erasure (device_key) VALUES (OLD.device_key);
     DELETE FROM history_gap WHERE device_key = OLD.device_key;
     DELETE FROM history_session WHERE device_key = OLD.device_key;
   END`,

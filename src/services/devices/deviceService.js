@@ -30,8 +30,9 @@ function findDefaultDeviceId(devices) {
 
 /**
  * Holds the saved Devices and the id of the active one. A change is visible only after it is stored.
- * Events: `changed`, `activeDeviceChanged(deviceId|null, {isFallback})` (not emitted by `loadDevices`) and
- * `deviceDeleted(deviceId)`. `isFallback` is true if the user did not choose the device: it replaces one that is gone.
+ * Events: `changed`, `activeDeviceChanged(deviceId|null, {isFallback})` (not emitted by `loadDevices`),
+ * `deviceDeleted(deviceId)` and, once a device's row is gone, `deviceErased`.
+ * `isFallback` is true if the user did not choose the device: it replaces one that is gone.
  */
 export function createDeviceService({ clock, database, preferenceService }) {
   const emitter = createNanoEvents();
@@ -90,6 +91,7 @@ export function createDeviceService({ clock, database, preferenceService }) {
   async function eraseDevice(id) {
     await deviceRepository.deleteDevice(id);
     devicesById.delete(id);
+    emitter.emit('deviceErased');
   }
 
   async function ensureDemoDevice() {

@@ -4,9 +4,10 @@ import { loadUsedBytes } from '../../database/storageSize';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { loadChart, selectSeries } from './chartQuery';
 import { loadDailyEnergy } from './energyQuery';
+import { createHistoryErasure } from './historyErasure';
 import { loadHistory } from './historyQuery';
 import { planDeletion, planImport } from './historyWrites';
-import { loadSummaries } from './summaryQuery';
+import { combineSummaries, loadSummaries } from './summaryQuery';
 
 /**
  * Stores and reads the history of every device, kept ones included. A `query` is a HistoryQuery.
@@ -17,6 +18,7 @@ export function createHistoryService({ clock, database, deviceService }) {
   const repositories = createHistoryRepositories(database);
   const { gapRepository, pointRepository, rollupRepository } = repositories;
   const enqueueWrite = createTaskQueue();
+  const { start, stop } = createHistoryErasure(repositories, deviceService);
 
   function getDeviceKey(deviceId) {
     const device = deviceService.getDevice(deviceId);
@@ -34,6 +36,8 @@ export function createHistoryService({ clock, database, deviceService }) {
   ];
 
   return {
+    start,
+    stop,
     on: (eventName, listener) => emitter.on(eventName, listener),
 
     /**
@@ -93,6 +97,17 @@ export function createHistoryService({ clock, database, deviceService }) {
         selectSeries(query),
       );
       return loadChart(repositories, ...scope, seriesList);
+    },
+
+    /** Resolves with one ValueSummary over the series of a ChartQuery, or with null if they have no value. */
+    async loadSummary(query) {
+      const seriesList = selectSeries(query);
+      const { summaryBySeries } = await loadSummaries(
+        repositories,
+        ...resolveQuery(query),
+        seriesList,
+      );
+      return combineSummaries(summaryBySeries, seriesList);
     },
 
     loadDailyEnergy: async query =>

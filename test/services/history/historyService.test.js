@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/timing';
 import { createPoints, openHistory } from '../../support/historyFixture';
+import { flushPromises } from '../../support/simulatedClock';
 import { DATABASE_VARIANTS } from '../../support/testDatabase';
 
 const START_TS = Date.UTC(2027, 0, 10, 8);
@@ -69,6 +70,7 @@ describe.each(DATABASE_VARIANTS)(
     });
 
     test('erasing a device erases its history', async () => {
+      history.historyService.start();
       await history.importPoints(createMinutes(5, { currentA: 10 }));
       await history.importPoints(
         createMinutes(1, { fromTs: START_TS + HOUR_MS }),
@@ -77,6 +79,7 @@ describe.each(DATABASE_VARIANTS)(
       await history.deviceService.deleteDevice(history.deviceId, {
         keepHistory: false,
       });
+      await flushPromises();
 
       expect(await countHistoryRows(history)).toBe(0);
     });
@@ -106,6 +109,21 @@ describe.each(DATABASE_VARIANTS)(
       expect(chart.series).toMatchObject([
         { metric: 'cellV', index: 2, mean: [3.32, 3.32] },
       ]);
+    });
+
+    test('a summary of one cell covers only that cell', async () => {
+      await history.importPoints(createMinutes(2));
+
+      const summary = await history.historyService.loadSummary({
+        deviceId: history.deviceId,
+        source: 'all',
+        metric: 'cellV',
+        cellIndex: 2,
+        fromTs: START_TS - 0.5,
+        toTs: START_TS + HOUR_MS + 0.5,
+      });
+
+      expect(summary).toEqual({ min: 3.32, mean: 3.32, max: 3.32 });
     });
 
     test('the used storage grows with the history', async () => {
