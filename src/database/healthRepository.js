@@ -8,6 +8,7 @@ const CELL_COLUMNS = SERIES.filter(({ metric }) => metric === 'cellV').map(
 
 const ZONES = ['empty', 'middle', 'full'];
 const SOC_BAND_PERMILLE = 100;
+const VOLTAGE_BAND_V = 0.04;
 const FULL_SOC_PERMILLE = 990;
 const MAX_REST_CURRENT_MA = 1000;
 
@@ -82,9 +83,11 @@ export function createHealthRepository(database) {
     async loadCellBins(deviceKey, range, { cellCount, limits, currentBandA }) {
       const columns = CELL_COLUMNS.slice(0, cellCount);
       const currentBandMa = formatInteger(Math.round(currentBandA * 1000));
+      const voltageBandMv = formatPackMv(VOLTAGE_BAND_V, cellCount);
       const rows = await database.executeSql(
         `SELECT ${formatZoneIndex(cellCount, limits)} AS zone,
           soc_permille_sum / soc_permille_weight / ${SOC_BAND_PERMILLE} AS soc_band,
+          pack_mv_sum / pack_mv_weight / ${voltageBandMv} AS voltage_band,
           MAX(current_ma_max, -current_ma_min) <= ${MAX_REST_CURRENT_MA} AS is_at_rest,
           current_ma_sum / current_ma_weight / ${currentBandMa} AS current_band,
           SUM(pack_mv_weight) AS duration_s,
@@ -92,7 +95,7 @@ export function createHealthRepository(database) {
           ${columns.map(column => `TOTAL(${column}_sum) AS ${column}`)}
         ${selectRollups(deviceKey, FINEST_LEVEL_MS, range)}
           AND ${matchCellCount(cellCount)}
-        GROUP BY zone, soc_band, is_at_rest, current_band`,
+        GROUP BY zone, soc_band, voltage_band, is_at_rest, current_band`,
       );
       return rows.map(row => ({
         zone: ZONES[row.zone],

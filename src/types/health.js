@@ -1,5 +1,5 @@
 /**
- * The 5 min rollups that share a voltage zone, a state of charge band and a current band.
+ * The 5 min rollups that share a voltage zone, and a band each of state of charge, voltage and current.
  *
  * @typedef {object} CellBin
  * @property {'empty'|'middle'|'full'} zone
@@ -10,10 +10,17 @@
  * @property {number[]} cellMv Each cell's mean.
  */
 
+/**
+ * @typedef {object} CellResistances
+ * @property {number} medianMohm
+ * @property {number[]} extraMohm Each cell's resistance less the median.
+ */
+
 /** @typedef {'rest'|'load'|'full'|'empty'} CellCondition */
 
 /**
  * @typedef {object} CellComparison
+ * @property {number} medianMv
  * @property {number[]} deviationsMv Each cell's mean deviation from the pack median.
  * @property {number} durationS
  * @property {number|null} currentA

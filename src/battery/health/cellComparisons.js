@@ -1,51 +1,73 @@
+import { removeResistiveDrop } from './cellResistance';
 import { MIN_COMPARISON_S } from './healthLimits';
-import { getDurationS, getTimeMean, subtractMedian } from './statistics';
+import {
+  getDurationS,
+  getMedian,
+  getTimeMean,
+  subtractMedian,
+} from './statistics';
 
 const MIN_LOAD_A = 2;
 
-/** With `extraMohm`, the voltage that a cell's extra resistance causes is removed first. */
-function compareCells(bins, extraMohm) {
+function compareCells(bins) {
   const durationS = getDurationS(bins);
   if (durationS < MIN_COMPARISON_S) {
     return null;
   }
   const hasCurrent = bins.every(bin => bin.currentA !== null);
-  const currentA = hasCurrent ? getTimeMean(bins, bin => bin.currentA) : null;
-  const meansMv = bins[0].cellMv.map(
-    (_, cellIndex) =>
-      getTimeMean(bins, bin => bin.cellMv[cellIndex]) -
-      (extraMohm && hasCurrent ? extraMohm[cellIndex] * currentA : 0),
+  const meansMv = bins[0].cellMv.map((_, cellIndex) =>
+    getTimeMean(bins, bin => bin.cellMv[cellIndex]),
   );
-  return { deviationsMv: subtractMedian(meansMv), durationS, currentA };
+  return {
+    medianMv: getMedian(meansMv),
+    deviationsMv: subtractMedian(meansMv),
+    durationS,
+    currentA: hasCurrent ? getTimeMean(bins, bin => bin.currentA) : null,
+  };
 }
 
-/** Selects the third of the time in the middle zone with the highest current. `sign` is −1 for discharging. */
-function selectHeaviestBins(bins, sign) {
-  const loadedBins = bins
-    .filter(bin => bin.zone === 'middle' && sign * bin.currentA >= MIN_LOAD_A)
-    .sort((first, second) => sign * (second.currentA - first.currentA));
-  const neededS = Math.max(MIN_COMPARISON_S, getDurationS(loadedBins) / 3);
-  return loadedBins.filter(
-    (_, index) => getDurationS(loadedBins.slice(0, index)) < neededS,
+/** Selects the third of the time in `bins` with the highest `getRank(bin)`. */
+function selectTopThird(bins, getRank) {
+  const sortedBins = [...bins].sort(
+    (first, second) => getRank(second) - getRank(first),
+  );
+  const neededS = Math.max(MIN_COMPARISON_S, getDurationS(bins) / 3);
+  return sortedBins.filter(
+    (_, index) => getDurationS(sortedBins.slice(0, index)) < neededS,
   );
 }
 
 /**
  * @param {import('../../types/health').CellBin[]} bins
- * @param {number[]} [extraMohm]
+ * @param {import('../../types/health').CellResistances|null} resistances
  * @returns {import('../../types/health').CellAnalysis['comparisons']}
  */
-export function compareCellsByCondition(bins, extraMohm) {
+export function compareCellsByCondition(bins, resistances) {
   const selectZone = zone => bins.filter(bin => bin.zone === zone);
+
+  /** `sign` is −1 for discharging. */
+  const compareUnderLoad = sign =>
+    compareCells(
+      selectTopThird(
+        selectZone('middle').filter(bin => sign * bin.currentA >= MIN_LOAD_A),
+        bin => sign * bin.currentA,
+      ),
+    );
+  const compareNearEnd = (zone, getRank) =>
+    compareCells(
+      selectTopThird(
+        selectZone(zone).map(bin => removeResistiveDrop(bin, resistances)),
+        getRank,
+      ),
+    );
+
   return {
     // Near empty even healthy cells drift apart.
     rest: compareCells(
       bins.filter(bin => bin.isAtRest && bin.zone !== 'empty'),
     ),
-    load:
-      compareCells(selectHeaviestBins(bins, -1)) ??
-      compareCells(selectHeaviestBins(bins, 1)),
-    full: compareCells(selectZone('full'), extraMohm),
-    empty: compareCells(selectZone('empty'), extraMohm),
+    load: compareUnderLoad(-1) ?? compareUnderLoad(1),
+    full: compareNearEnd('full', bin => Math.max(...bin.cellMv)),
+    empty: compareNearEnd('empty', bin => -Math.min(...bin.cellMv)),
   };
 }

@@ -27,7 +27,7 @@ const centerCurrents = bins =>
  * The regression is linear, so a slope less the median slope is the slope of that cell's deviation.
  *
  * @param {import('../../types/health').CellBin[]} bins
- * @returns {{medianMohm: number, extraMohm: number[]}|null} Null unless the current varied enough.
+ * @returns {import('../../types/health').CellResistances|null} Null unless the current varied enough.
  */
 export function estimateResistances(bins) {
   const usableBins = centerCurrents(
@@ -50,5 +50,20 @@ export function estimateResistances(bins) {
   return {
     medianMohm: getMedian(slopesMohm),
     extraMohm: subtractMedian(slopesMohm),
+  };
+}
+
+/** Returns `bin` with the cell voltages that it would have without its current, if that and `resistances` are known. */
+export function removeResistiveDrop(bin, resistances) {
+  if (resistances === null || bin.currentA === null) {
+    return bin;
+  }
+  const { medianMohm, extraMohm } = resistances;
+  return {
+    ...bin,
+    cellMv: bin.cellMv.map(
+      (mv, cellIndex) =>
+        mv - bin.currentA * (medianMohm + extraMohm[cellIndex]),
+    ),
   };
 }
