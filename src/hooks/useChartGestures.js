@@ -30,11 +30,15 @@ export default function useChartGestures({
   const { state: transformState } = useChartTransformState();
   const { matrix } = transformState;
   const startX = useSharedValue(0);
+  /** The range that the fingers have reached, or null between gestures. */
   const targetRange = useSharedValue(null);
 
   useLayoutEffect(() => {
-    matrix.set(processTransform3d([]));
-  }, [matrix, range]);
+    // New points move a followed range by less than a pixel, which must not undo a gesture in progress.
+    if (targetRange.get() === null) {
+      matrix.set(processTransform3d([]));
+    }
+  }, [matrix, range, targetRange]);
 
   const gestures = useMemo(() => {
     const { left, right } = plotBounds;
@@ -42,7 +46,6 @@ export default function useChartGestures({
     const startMove = x => {
       'worklet';
       startX.set(x);
-      targetRange.set(null);
       scheduleOnRN(onMoveStart);
     };
     const updateMove = (x, scale) => {
@@ -62,8 +65,10 @@ export default function useChartGestures({
     };
     const endMove = () => {
       'worklet';
-      if (targetRange.get() !== null) {
-        scheduleOnRN(onRangeChange, targetRange.get());
+      const newRange = targetRange.get();
+      targetRange.set(null);
+      if (newRange !== null) {
+        scheduleOnRN(onRangeChange, newRange);
       }
     };
 

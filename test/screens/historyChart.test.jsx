@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { CartesianChart } from 'victory-native';
 import { getCellColor } from '../../src/config/theme/cellColors';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/utils/timing';
 import { createPoints } from '../support/historyFixture';
@@ -16,6 +18,7 @@ import {
 const SPIKE_TS = NOW_TS - 12 * HOUR_MS;
 
 const TOP_CENTER = { x: 179, y: 20 };
+const TRANSLATE_X_INDEX = 3;
 
 const createSpikePoints = () =>
   createPoints({
@@ -166,6 +169,21 @@ describe('while connected', () => {
     await recordForOneMinute(app);
 
     expect(getChartLabel()).toBe(pannedLabel);
+  });
+
+  test('new points do not undo a pan in progress', async () => {
+    const app = await renderLiveChart();
+    const { matrix } =
+      screen.UNSAFE_getByType(CartesianChart).props.transformState;
+    const { onStart, onUpdate } = getByGestureTestId('historyPan').handlers;
+    await app.perform(() => {
+      onStart({ x: 150 });
+      onUpdate({ x: 190 });
+    });
+
+    await recordForOneMinute(app);
+
+    expect(matrix.get()[TRANSLATE_X_INDEX]).toBeCloseTo(40);
   });
 
   test('a hidden chart does not render, and catches up when it is shown', async () => {

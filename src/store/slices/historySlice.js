@@ -3,6 +3,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { RANGE_DURATIONS_MS } from '../../config/historyOptions';
 import { DAY_MS, MINUTE_MS } from '../../utils/timing';
 import { padRange } from '../../utils/zoomRange';
+import { addLoadCases } from '../addLoadCases';
 import { showToast } from './toastSlice';
 
 const DETAIL_MARGIN_RATIO = 0.1;
@@ -128,37 +129,9 @@ export const exportHistory = createAsyncThunk(
   },
 );
 
-const isLatestRequest = (requests, { arg, requestId }) =>
-  requests[arg.deviceId]?.requestId === requestId;
-
-/** Keeps the last result during a reload, and ignores a response to any request but the latest. */
-function addLoadCases(builder, thunk, stateKey) {
-  builder
-    .addCase(
-      thunk.pending,
-      ({ [stateKey]: requests }, { meta: { arg, requestId } }) => {
-        requests[arg.deviceId] = {
-          ...requests[arg.deviceId],
-          requestId,
-          hasFailed: false,
-        };
-      },
-    )
-    .addCase(thunk.fulfilled, ({ [stateKey]: requests }, { meta, payload }) => {
-      if (isLatestRequest(requests, meta)) {
-        requests[meta.arg.deviceId].result = payload;
-      }
-    })
-    .addCase(thunk.rejected, ({ [stateKey]: requests }, { meta }) => {
-      if (isLatestRequest(requests, meta)) {
-        requests[meta.arg.deviceId] = { hasFailed: true };
-      }
-    });
-}
-
 /**
  * Each member is keyed by device id. `revisions` counts changes of the stored history, `overviews` and
- * `details` hold `{ requestId, result, hasFailed }`, and `exports` holds `{ requestId, ratio }`.
+ * `details` hold `{ pendingIds, result, hasFailed }`, and `exports` holds `{ requestId, ratio }`.
  */
 const historySlice = createSlice({
   name: 'history',
@@ -190,7 +163,7 @@ const historySlice = createSlice({
         },
       )
       .addMatcher(exportHistory.settled, ({ exports }, { meta }) => {
-        if (isLatestRequest(exports, meta)) {
+        if (exports[meta.arg.deviceId]?.requestId === meta.requestId) {
           delete exports[meta.arg.deviceId];
         }
       });

@@ -61,6 +61,16 @@ test('a stale response does not replace a newer one', async () => {
   expect(selectOverview(store.getState(), DEVICE_ID).metric).toBe('socPct');
 });
 
+test('a slow response is shown while a newer request is pending', async () => {
+  const { store, startLoad } = createControlledStore();
+  const slowLoad = await startLoad('packV');
+  await startLoad('socPct');
+
+  await slowLoad.resolve();
+
+  expect(selectOverview(store.getState(), DEVICE_ID).metric).toBe('packV');
+});
+
 test('a stale failure is ignored', async () => {
   const { store, startLoad } = createControlledStore();
   const staleLoad = await startLoad('packV');
