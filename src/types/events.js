@@ -44,6 +44,7 @@
  * @property {boolean} isEndObserved
  * @property {boolean} isOngoing The connected BMS reports it now.
  * @property {number} occurrenceCount
+ * @property {number} intervalS The longest sampling interval of its spans.
  * @property {EventKind[]} mosfetKinds The MOSFETs that were off for the duration of this alarm.
  * @property {EventReading} reading At `startTs`.
  */

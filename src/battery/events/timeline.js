@@ -7,10 +7,12 @@ const MAX_FLAP_PAUSE_MS = 10 * MINUTE_MS;
 /** A kind that is active on both sides of a recording gap up to this long is one entry. */
 export const MAX_BRIDGED_GAP_MS = HOUR_MS;
 
-const MAX_CLOCK_SKEW_MS = 10 * SECOND_MS;
+/** A logger's clock drifts between two syncs. */
+const MAX_CLOCK_SKEW_MS = 30 * SECOND_MS;
 
-/** An alarm and a MOSFET change whose starts and ends are this close are one entry. */
+/** An alarm and a MOSFET change are one entry if their starts and ends are this close, or 1.5 intervals. */
 const MAX_MOSFET_OFFSET_MS = 90 * SECOND_MS;
+const MAX_MOSFET_OFFSET_IN_INTERVALS = 1.5;
 
 const getMaximum = values =>
   values.reduce((maximum, value) => Math.max(maximum, value), -Infinity);
@@ -101,15 +103,23 @@ function createEntry(spans, ongoingSpans) {
     isEndObserved,
     isOngoing,
     occurrenceCount: endTimes.length + (isEndObserved ? 0 : 1),
+    intervalS: getMaximum(spans.map(({ intervalS }) => intervalS)),
     mosfetKinds: [],
     reading,
   };
 }
 
-const areSimultaneous = (first, second) =>
-  first.isOngoing === second.isOngoing &&
-  Math.abs(first.startTs - second.startTs) <= MAX_MOSFET_OFFSET_MS &&
-  Math.abs(first.endTs - second.endTs) <= MAX_MOSFET_OFFSET_MS;
+function areSimultaneous(alarm, mosfet) {
+  const maxOffsetMs = Math.max(
+    MAX_MOSFET_OFFSET_MS,
+    MAX_MOSFET_OFFSET_IN_INTERVALS * alarm.intervalS * SECOND_MS,
+  );
+  return (
+    alarm.isOngoing === mosfet.isOngoing &&
+    Math.abs(alarm.startTs - mosfet.startTs) <= maxOffsetMs &&
+    Math.abs(alarm.endTs - mosfet.endTs) <= maxOffsetMs
+  );
+}
 
 /** Moves each MOSFET entry that lasted as long as an alarm into that alarm's entry. */
 function attachMosfetEntries(entries) {

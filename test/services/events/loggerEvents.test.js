@@ -93,6 +93,12 @@ test('a MOSFET that is off during an alarm is part of that entry', async () => {
   ]);
 });
 
+test('a MOSFET that recovers one 5 min record before the alarm is part of that entry', async () => {
+  expect(await importPattern('.BBA.', { intervalS: 300 })).toMatchObject([
+    { kind: 'cellOvervoltage', mosfetKinds: ['chargeOff'] },
+  ]);
+});
+
 test('a MOSFET that flaps with an alarm is part of that entry', async () => {
   expect(await importPattern('.BB.B..B.')).toMatchObject([
     { occurrenceCount: 3, mosfetKinds: ['chargeOff'] },
