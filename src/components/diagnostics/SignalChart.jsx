@@ -5,14 +5,14 @@ import { getSignalLevel, RSSI_HISTORY_LENGTH } from '../../config/linkQuality';
 import { SPACING } from '../../config/theme/dimensions';
 import ThemedText from '../common/ThemedText';
 
-const PLOT_HEIGHT = 64;
+const PLOT_HEIGHT = 44;
 const MIN_BAR_HEIGHT = 4;
 const MIN_RSSI = -100;
 const MAX_RSSI = -40;
 
 function getBarStyle(rssi, colors) {
   if (rssi === null) {
-    return { height: MIN_BAR_HEIGHT, backgroundColor: colors.outlineVariant };
+    return null;
   }
   const ratio = Math.min(1, (rssi - MIN_RSSI) / (MAX_RSSI - MIN_RSSI));
   const isWeak = getSignalLevel(rssi) === 'weak';
@@ -31,7 +31,12 @@ export default function SignalChart({ rssiHistory }) {
     <View aria-hidden style={styles.chart}>
       <View style={styles.plot}>
         {[...padding, ...rssiHistory].map((rssi, index) => (
-          <View key={index} style={[styles.bar, getBarStyle(rssi, colors)]} />
+          <View
+            key={index}
+            style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+          >
+            <View style={getBarStyle(rssi, colors)} />
+          </View>
         ))}
       </View>
       <View style={styles.axis}>
@@ -50,10 +55,14 @@ const styles = StyleSheet.create({
   chart: { gap: SPACING.xs },
   plot: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
     gap: 3,
     height: PLOT_HEIGHT,
   },
-  bar: { flex: 1, borderRadius: 2 },
+  track: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: 2,
+  },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -1,4 +1,4 @@
-import { Path } from '@shopify/react-native-skia';
+import { Group, Path } from '@shopify/react-native-skia';
 import { createEnvelope, listSegments } from './chartData';
 
 const FILL_OPACITY = 0.18;
@@ -14,6 +14,7 @@ export default function MinMaxBand({
   chart,
   seriesList,
   color,
+  opacity = 1,
   xScale,
   yScale,
 }) {
@@ -34,9 +35,9 @@ export default function MinMaxBand({
     .join('');
 
   return (
-    <>
+    <Group opacity={opacity}>
       <Path path={path} color={color} opacity={FILL_OPACITY} />
       <Path path={path} color={color} {...OUTLINE_PAINT} />
-    </>
+    </Group>
   );
 }

@@ -9,13 +9,20 @@ const MIN_GAP_WIDTH = 2;
 const MAX_BAND_COUNT = 5;
 const GAP_OPACITY = 0.14;
 const DIMMED_OPACITY = 0.2;
-const STROKE_WIDTHS = { emphasized: 2, normal: 1.25 };
+const SHARED_BAND_OPACITY = 0.55;
+const STROKE_WIDTHS = { emphasized: 2, normal: 1.25, dense: 0.8 };
 
 /** Each series has a band of its own, except that many series share one around them all. */
 function listBands(chart, emphasizedSeries, theme) {
   const seriesList = emphasizedSeries ? [emphasizedSeries] : chart.series;
   if (seriesList.length > MAX_BAND_COUNT) {
-    return [{ seriesList, color: theme.colors.onSurfaceVariant }];
+    return [
+      {
+        seriesList,
+        color: theme.colors.onSurfaceVariant,
+        opacity: SHARED_BAND_OPACITY,
+      },
+    ];
   }
   return seriesList.map(series => ({
     seriesList: [series],
@@ -40,6 +47,10 @@ function PlotLayers({
   const otherSeries = chart.series.filter(
     series => series !== emphasizedSeries,
   );
+  const otherStrokeWidth =
+    chart.series.length > MAX_BAND_COUNT
+      ? STROKE_WIDTHS.dense
+      : STROKE_WIDTHS.normal;
   const plotProps = { chart, xScale, yScale };
 
   const renderLine = (series, strokeWidth, opacity) => (
@@ -74,7 +85,7 @@ function PlotLayers({
       {otherSeries.map(series =>
         renderLine(
           series,
-          STROKE_WIDTHS.normal,
+          otherStrokeWidth,
           emphasizedSeries ? DIMMED_OPACITY : 1,
         ),
       )}

@@ -9,6 +9,8 @@ import ColumnGrid from '../layout/ColumnGrid';
 import { getSeriesColor } from './seriesColors';
 
 const MAX_FONT_SCALE = 1.2;
+/** Eight cells fit in a row of most phones if the row extends over the card's padding. */
+const MIN_CELL_ENTRY_WIDTH = 44;
 
 /** One entry for each cell or sensor. Pressing an entry highlights its line, and pressing it again ends that. */
 export default function SeriesLegend({
@@ -60,14 +62,11 @@ export default function SeriesLegend({
   });
 
   return isCellLegend ? (
-    <ColumnGrid
-      minColumnWidth={MIN_TOUCH_SIZE}
-      maxFontScale={MAX_FONT_SCALE}
-      inset={SPACING.lg}
-      gap={0}
-    >
-      {entries}
-    </ColumnGrid>
+    <View style={styles.cellLegend}>
+      <ColumnGrid isBalanced minColumnWidth={MIN_CELL_ENTRY_WIDTH} gap={0}>
+        {entries}
+      </ColumnGrid>
+    </View>
   ) : (
     <View style={styles.legend}>{entries}</View>
   );
@@ -78,25 +77,29 @@ const createStyles = ({ colors, radii }) =>
     legend: {
       flexDirection: 'row',
       flexWrap: 'wrap',
+      marginHorizontal: -SPACING.md,
+      marginVertical: -SPACING.sm,
     },
+    cellLegend: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
     entry: {
       justifyContent: 'center',
       minHeight: MIN_TOUCH_SIZE,
-      paddingHorizontal: 3,
+      paddingHorizontal: 1,
     },
-
     chip: {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 4,
-      minHeight: 42,
+      gap: 3,
+      minHeight: 32,
       borderWidth: 1.5,
       borderColor: colors.transparent,
-      borderRadius: radii.control,
+      borderRadius: radii.small,
+    },
+    namedChip: { gap: 6, paddingHorizontal: SPACING.md - 2 },
+    highlightedChip: {
+      borderColor: colors.primary,
       backgroundColor: colors.background,
     },
-    namedChip: { paddingHorizontal: SPACING.md },
-    highlightedChip: { borderColor: colors.primary },
-    dot: { width: 9, height: 9, borderRadius: 5 },
+    dot: { width: 8, height: 8, borderRadius: 4 },
   });

@@ -8,14 +8,11 @@ export default function ZoomBar({ rangeText, onReset }) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <ThemedText
-        aria-live="polite"
-        variant="caption"
-        color="onSurfaceVariant"
-        style={styles.range}
-      >
-        {rangeText}
-      </ThemedText>
+      <View accessible aria-live="polite" style={styles.range}>
+        <ThemedText variant="caption" color="onSurfaceVariant">
+          {rangeText}
+        </ThemedText>
+      </View>
       <ActionButton
         variant="tonal"
         icon="magnify-minus-outline"

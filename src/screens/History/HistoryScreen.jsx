@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import useActiveDeviceId from '../../hooks/useActiveDeviceId';
+import useActiveDeviceLabel from '../../hooks/useActiveDeviceLabel';
 import HistoryView from './HistoryView';
 
 const CLEARED_PARAMS = {
@@ -13,6 +14,7 @@ const CLEARED_PARAMS = {
 export default function HistoryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const deviceId = useActiveDeviceId();
+  const deviceLabel = useActiveDeviceLabel();
   const viewRef = useRef(null);
   const { metric, fromTs, toTs } = route.params ?? CLEARED_PARAMS;
 
@@ -40,6 +42,7 @@ export default function HistoryScreen({ navigation, route }) {
         ref={viewRef}
         deviceId={deviceId}
         title={t('common.tabs.History')}
+        subtitle={deviceLabel}
         onOpenLogger={() => navigation.navigate('Logger')}
       />
     )
