@@ -36,16 +36,13 @@ async function readTimeAxis() {
   return { fromHours, spanHours: parseHours(toDay, toTime) - fromHours };
 }
 
-const waitForZoom = () =>
-  page.getByRole('button', { name: 'Reset zoom' }).waitFor();
+const getResetButton = () => page.getByRole('button', { name: 'Reset zoom' });
 
+const waitForZoom = () => getResetButton().waitFor();
+
+// Starting the app and drawing the first chart takes most of the time, so the tests share one page.
 beforeAll(async () => {
   browser = await launchBrowser();
-});
-
-afterAll(() => browser.close());
-
-beforeEach(async () => {
   page = await openPreview(browser, {
     seed: { devices: [{ name: 'House' }] },
     prepare: prepareHistory,
@@ -60,7 +57,15 @@ beforeEach(async () => {
     .tap({ force: true, position: { x: 1, y: 1 } });
 });
 
-afterEach(() => page.context().close());
+afterAll(() => browser.close());
+
+afterEach(async () => {
+  if (await getResetButton().isVisible()) {
+    await getResetButton().tap();
+    await getResetButton().waitFor({ state: 'detached' });
+  }
+  await page.getByLabel('Measurement, All cells').scrollIntoViewIfNeeded();
+});
 
 test('a pinch narrows the time axis', async () => {
   await dragFingers([0.45, 0.2], [0.65, 0.9]);
@@ -120,9 +125,7 @@ test('a vertical drag over the chart scrolls the screen and keeps the range', as
   ]);
 
   expect((await getChartPoint(0.5)).y).toBeLessThan(start.y - 100);
-  expect(await page.getByRole('button', { name: 'Reset zoom' }).count()).toBe(
-    0,
-  );
+  expect(await getResetButton().count()).toBe(0);
 });
 
 test('a tap on an energy bar selects its day', async () => {
