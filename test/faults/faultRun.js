@@ -16,7 +16,8 @@ const EARLY_HEAP_TIME_MS = 8 * HOUR_MS;
 const LATE_HEAP_TIME_MS = 20 * HOUR_MS;
 
 const RESTART_NAMES = ['restart', 'killDuringWrites'];
-const HISTORY_SELECTION = { source: 'all', metric: 'cellV', rangeKey: 'day' };
+/** One series: the store keeps the last chart, which grows as the day fills. */
+const HISTORY_SELECTION = { source: 'all', metric: 'packV', rangeKey: 'day' };
 
 async function collectGarbage() {
   await flushPromises();
@@ -95,6 +96,8 @@ function createActions(phone, pickInteger, setDatabaseFaults) {
 
 /** Runs the app for a simulated day with a random action every few minutes, and exits it. */
 export async function runFaultyDay(seed) {
+  // V8 would otherwise free the bytecode of Jest's start-up during the run, which can hide a leak.
+  setFlagsFromString('--no-flush-bytecode');
   let drawIndex = 0;
   let databaseFaults = [];
   const pickInteger = limit => hashIntegers(limit, seed, drawIndex++);

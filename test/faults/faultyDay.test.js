@@ -18,7 +18,7 @@ import {
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const RUN_TIMEOUT_MS = 15 * MINUTE_MS;
 
-/** The simulator's command log and V8's own data add about 0.7 MB. A leak of 2 kB a link exceeds the rest. */
+/** Runs without a leak stay within 1 MB of zero. Keeping each closed session adds over 2 MB. */
 const MAX_HEAP_GROWTH_BYTES = 1.5e6;
 
 const ROLLUP_COLUMNS = ['pack_mv', 'current_ma', 'temp2_dc', 'cell8_mv'];
