@@ -46,7 +46,7 @@ export default function OptionDropdown({ name, options, value, onChange }) {
       activeColor={colors.surfaceVariant}
       style={[
         styles.field,
-        { flexBasis: MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+        { minWidth: MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
       ]}
       containerStyle={styles.list}
       placeholderStyle={styles.selectedText}
@@ -74,12 +74,18 @@ const createStyles = ({ colors, radii, textStyles }) =>
   StyleSheet.create({
     field: {
       flexGrow: 1,
+      flexShrink: 1,
       borderRadius: radii.control,
       backgroundColor: colors.surface,
     },
     // Only the icons and the text receive touches, so they carry the field's padding.
     selectedText: {
       ...textStyles.bodyStrong,
+      // Replaces the library's `flex: 1`, under which a phone breaks a long word instead of widening the field.
+      flex: 0,
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 'auto',
       fontSize: textStyles.bodyStrong.fontSize - 1,
       paddingVertical: (MIN_TOUCH_SIZE - textStyles.bodyStrong.lineHeight) / 2,
       color: colors.onSurface,

@@ -45,33 +45,36 @@ export default function SettingInputRow({
             {description}
           </ThemedText>
         </View>
-        <TextInput
-          mode="outlined"
-          dense
-          aria-label={label}
-          accessibilityHint={description}
-          value={text}
-          error={Boolean(error)}
-          keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
-          keyboardAppearance={dark ? 'dark' : 'light'}
-          returnKeyType="done"
-          autoCorrect={false}
-          selectTextOnFocus
-          maxLength={MAX_TEXT_LENGTH}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          outlineColor={isChanged ? colors.primary : colors.outlineVariant}
-          outlineStyle={isChanged && styles.changedOutline}
-          right={
-            unit ? (
-              <TextInput.Affix text={unit} textStyle={styles.unit} />
-            ) : undefined
-          }
-          style={[styles.input, { width: inputWidth }]}
-          contentStyle={styles.inputText}
-          onChangeText={onChangeText}
-          onFocus={() => setFocusedField(container.current)}
-          onBlur={() => setFocusedField(null)}
-        />
+        {/* Without this View, Yoga stretches Paper's input frame to the height of the row. */}
+        <View style={{ width: inputWidth }}>
+          <TextInput
+            mode="outlined"
+            dense
+            aria-label={label}
+            accessibilityHint={description}
+            value={text}
+            error={Boolean(error)}
+            keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+            keyboardAppearance={dark ? 'dark' : 'light'}
+            returnKeyType="done"
+            autoCorrect={false}
+            selectTextOnFocus
+            maxLength={MAX_TEXT_LENGTH}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            outlineColor={isChanged ? colors.primary : colors.outlineVariant}
+            outlineStyle={isChanged && styles.changedOutline}
+            right={
+              unit ? (
+                <TextInput.Affix text={unit} textStyle={styles.unit} />
+              ) : undefined
+            }
+            style={styles.input}
+            contentStyle={styles.inputText}
+            onChangeText={onChangeText}
+            onFocus={() => setFocusedField(container.current)}
+            onBlur={() => setFocusedField(null)}
+          />
+        </View>
       </View>
       {error ? (
         <ThemedText role="alert" variant="label" color="error">
