@@ -116,6 +116,21 @@ describe('route parameters', () => {
     expect(getChart()).toHaveAccessibleName(/^Chart: Power/);
   });
 
+  test('a metric alone ends an earlier custom range and source filter', async () => {
+    const app = await renderHistory({ points: createRecentPoints(5) });
+    await navigateToHistory(app, {
+      fromTs: NOW_TS - 2 * HOUR_MS,
+      toTs: NOW_TS - HOUR_MS,
+    });
+    await app.press('Logger', 'radio');
+
+    await navigateToHistory(app, { metric: 'powerW' });
+
+    expect(getChart()).toHaveAccessibleName(
+      /^Chart: Power, Yesterday, 12:00 to Today, 12:00/,
+    );
+  });
+
   test('fromTs and toTs select that range', async () => {
     const app = await renderHistory({ points: createRecentPoints(5) });
 

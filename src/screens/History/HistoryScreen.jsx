@@ -26,7 +26,6 @@ export default function HistoryScreen({ navigation, route }) {
     viewRef.current?.applySelection({
       ...(metric && { metric, cellIndex: null }),
       ...(hasRange && {
-        source: 'all',
         rangeKey: 'custom',
         customRange: { fromTs, toTs },
       }),

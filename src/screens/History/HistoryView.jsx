@@ -53,7 +53,12 @@ export default function HistoryView({
 
   useImperativeHandle(ref, () => ({
     applySelection(changes) {
-      updateSelection(changes);
+      // A source or a custom range from an earlier visit could hide what the caller asks for.
+      updateSelection({
+        source: 'all',
+        rangeKey: selection.rangeKey === 'custom' ? 'day' : selection.rangeKey,
+        ...changes,
+      });
       setZoomRange(null);
       listRef.current.scrollToTop({ animated: false });
     },

@@ -77,11 +77,11 @@ export const loadDetail = createAsyncThunk(
       DETAIL_MARGIN_RATIO,
       MIN_DETAIL_MARGIN_MS,
     );
-    const [chart, { statistics }] = await Promise.all([
+    const [chart, summary] = await Promise.all([
       historyService.loadChart(createQuery(deviceId, selection, chartRange)),
-      historyService.loadHistory(createQuery(deviceId, selection, zoomRange)),
+      historyService.loadSummary(createQuery(deviceId, selection, zoomRange)),
     ]);
-    return { metric: selection.metric, chart, summary: statistics.selection };
+    return { metric: selection.metric, chart, summary };
   },
 );
 
