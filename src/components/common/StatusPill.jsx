@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { SPACING } from '../../config/theme/dimensions';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
 
@@ -41,7 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: 6,
   },
   dot: { width: 8, height: 8, borderRadius: 4 },

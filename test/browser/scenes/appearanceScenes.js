@@ -1,3 +1,5 @@
+import { METRICS } from '../../../src/config/metrics';
+
 const DEVICES = [{ name: 'House' }, { name: 'E-bike', protocol: 'JK02_24S' }];
 
 export const SCENES = [
@@ -20,6 +22,19 @@ export const SCENES = [
     },
   },
   {
+    name: 'appearance-all-tiles',
+    seed: { devices: [{ name: 'House' }] },
+    prepare: `(preview, { deviceService }) =>
+      deviceService.updateDeviceProfile(deviceService.getActiveDeviceId(), {
+        tiles: ${JSON.stringify(Object.keys(METRICS))},
+      })`,
+    async run({ t, capture, scrollDown, waitForText }) {
+      await waitForText(t('metrics.mosTempC'));
+      await scrollDown();
+      await capture('dashboard-all-tiles');
+    },
+  },
+  {
     name: 'appearance-settings',
     seed: { devices: DEVICES },
     async run({ t, tap, openTab, capture, scrollDown }) {
@@ -34,6 +49,8 @@ export const SCENES = [
       await capture('app-settings-devices');
       await tap(t('appSettings.about.title'));
       await capture('about');
+      await tap('babel');
+      await capture('about-license');
     },
   },
   {
