@@ -3,7 +3,7 @@ export const isPackLive = ({ snapshot, status }) =>
   snapshot !== null && !status.isStale;
 
 /** Returns the sum of the values that are not null, or null if there is none. */
-export function sumKnownValues(values) {
+function sumKnownValues(values) {
   const knownValues = values.filter(value => value !== null);
   return knownValues.length === 0
     ? null

@@ -1,14 +1,17 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { getWriteBlockReason } from '../battery/writeAccess';
-import { connectDevice, selectLiveDevice } from '../store/slices/liveSlice';
+import {
+  connectDevice,
+  retainConnection,
+  selectLiveDevice,
+} from '../store/slices/liveSlice';
 import {
   clearWriteReport,
   createBackup,
   deleteBackup,
   loadSettingsRecords,
   refreshSettings,
-  retainConnection,
   selectDeviceSettings,
   writeSettings,
 } from '../store/slices/settingsSlice';

@@ -2,8 +2,3 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
-
-/** Resolves after `durationMs` on `clock`. */
-export function waitForDuration(clock, durationMs) {
-  return new Promise(resolve => clock.setTimeout(resolve, durationMs));
-}

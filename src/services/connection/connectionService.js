@@ -91,6 +91,7 @@ export function createConnectionService({
     return connections.get(deviceId);
   }
 
+  /** Unless the device is connecting or connected, makes an attempt now and restarts the retry schedule. */
   function connect(deviceId, { shouldPrompt = true } = {}) {
     getOrCreateConnection(deviceId)?.connect({ shouldPrompt });
   }
@@ -154,9 +155,6 @@ export function createConnectionService({
     getSnapshot: id => connections.get(id)?.getSnapshot() ?? null,
     getDeviceInfo: id => connections.get(id)?.getDeviceInfo() ?? null,
     getCounters: id => ({ ...getOrCreateConnection(id)?.counters }),
-
-    /** Makes an attempt now and restarts the retry schedule. */
-    retry: deviceId => connect(deviceId),
 
     /** Resolves when the link is released. */
     disconnect: async deviceId => connections.get(deviceId)?.disconnect(),

@@ -7,9 +7,7 @@ function getCategory({ serviceUuids, manufacturerData }) {
   if (serviceUuids.includes(LOGGER_SERVICE_UUID)) {
     return 'logger';
   }
-  return manufacturerData !== null && hasJkManufacturerData(manufacturerData)
-    ? 'jkBms'
-    : 'unknown';
+  return hasJkManufacturerData(manufacturerData) ? 'jkBms' : 'unknown';
 }
 
 const getCategoryIndex = result => CATEGORY_ORDER.indexOf(result.category);

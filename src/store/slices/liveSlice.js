@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { smoothCurrent } from '../../battery/currentSmoothing';
 import { IDLE_STATUS } from '../../services/connection/connectionStatus';
+import { createServiceThunk } from '../createServiceThunk';
 
 /** @type {import('../../types/connection').LiveDevice} */
 const IDLE_LIVE_DEVICE = {
@@ -79,15 +80,13 @@ export const selectBluetoothProblem = state => state.live.bluetoothProblem;
 export const selectLiveDevice = (state, deviceId) =>
   state.live.byDeviceId[deviceId] ?? IDLE_LIVE_DEVICE;
 
-export const connectDevice = deviceId => (dispatch, getState, services) =>
-  services.connectionService.connect(deviceId);
+const createConnectionThunk = methodName =>
+  createServiceThunk('connectionService', methodName);
 
-export const disconnectDevice = deviceId => (dispatch, getState, services) =>
-  services.connectionService.disconnect(deviceId);
-
-export const retryConnection = deviceId => (dispatch, getState, services) =>
-  services.connectionService.retry(deviceId);
-
-export const openBluetoothProblemSettings =
-  () => (dispatch, getState, services) =>
-    services.bluetoothService.openProblemSettings();
+export const connectDevice = createConnectionThunk('connect');
+export const disconnectDevice = createConnectionThunk('disconnect');
+export const retainConnection = createConnectionThunk('retainConnection');
+export const openBluetoothProblemSettings = createServiceThunk(
+  'bluetoothService',
+  'openProblemSettings',
+);

@@ -89,12 +89,6 @@ export function subscribeToServices({ settingsService }, dispatch) {
   });
 }
 
-/** Connects a device that need not be active, and returns the function that releases it. */
-export const retainConnection =
-  deviceId =>
-  (dispatch, getState, { connectionService }) =>
-    connectionService.retainConnection(deviceId);
-
 const showReadFailure = () =>
   showToast({
     tone: 'error',

@@ -35,8 +35,8 @@ describe('without the permission', () => {
     });
   });
 
-  test('retry prompts, and connects when the user agrees', async () => {
-    connectionService.retry(deviceId);
+  test('connect prompts, and connects when the user agrees', async () => {
+    connectionService.connect(deviceId);
     await waitForStartup();
     expect(fixture.getUsage().promptCount).toBe(1);
     expect(getState(deviceId)).toBe('connected');
@@ -44,7 +44,7 @@ describe('without the permission', () => {
 
   test('a refused prompt leaves the device offline', async () => {
     faults.setPermission('denied');
-    connectionService.retry(deviceId);
+    connectionService.connect(deviceId);
     await waitForStartup();
     expect(getState(deviceId)).toBe('offline');
     expect(bluetoothService.getProblem()).toBe('permissionDenied');

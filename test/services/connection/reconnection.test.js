@@ -104,11 +104,11 @@ describe('link loss', () => {
   });
 });
 
-test('retry connects an offline device', async () => {
+test('connect makes a new attempt for an offline device', async () => {
   faults.setInRange(false);
   await clock.advanceTime(11 * MINUTE_MS);
   faults.setInRange(true);
-  service.retry(deviceId);
+  service.connect(deviceId);
   await clock.advanceTime(STARTUP_DURATION_MS);
   expect(getStatus()).toMatchObject({ state: 'connected', isStale: false });
 });
@@ -171,7 +171,7 @@ describe('a cancelled attempt', () => {
       );
       faults.dropLink();
       await clock.advanceTime(2000);
-      service.retry(deviceId);
+      service.connect(deviceId);
       await clock.advanceTime(STARTUP_DURATION_MS);
       const statuses = fixture.recordEvents('status');
 
