@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { BANK_FORM_SCHEMA } from '../config/bankFormSchema';
+import { attemptSave } from '../store/attemptSave';
 import { connectBank, deleteBank, saveBank } from '../store/slices/banksSlice';
-import { showSaveFailure } from '../store/slices/toastSlice';
 
 /**
  * The form that edits `bank`, or creates and connects a new one if `bank` is undefined.
@@ -29,11 +29,8 @@ export default function useBankForm(bank) {
   }, [isStored, navigation]);
 
   async function storeChange(applyChange) {
-    try {
-      await applyChange();
+    if (await dispatch(attemptSave(applyChange))) {
       setIsStored(true);
-    } catch {
-      dispatch(showSaveFailure());
     }
   }
 

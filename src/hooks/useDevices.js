@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
+import { attemptSave } from '../store/attemptSave';
 import {
   activateDevice,
   deleteDevice,
@@ -12,13 +13,27 @@ import {
   updateDevice,
   updateDeviceProfile,
 } from '../store/slices/devicesSlice';
-import { showSaveFailure } from '../store/slices/toastSlice';
 import { localizeDevice } from '../utils/localizeDevice';
+import useBoundActions from './useBoundActions';
+
+const wrapInSaveAttempt =
+  createThunk =>
+  (...parameters) =>
+  dispatch =>
+    dispatch(attemptSave(() => dispatch(createThunk(...parameters))));
+
+const ACTIONS = {
+  selectDevice: activateDevice,
+  updateDevice: wrapInSaveAttempt(updateDevice),
+  updateDeviceProfile: wrapInSaveAttempt(updateDeviceProfile),
+  deleteDevice: wrapInSaveAttempt(deleteDevice),
+  eraseKeptDevice: wrapInSaveAttempt(eraseKeptDevice),
+  setDemoMode: wrapInSaveAttempt(setDemoMode),
+};
 
 /** The saved devices and their actions. An action that stores data resolves with whether it succeeded, and shows a toast if not. */
 export default function useDevices() {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const storedDevices = useSelector(selectDevices);
   const keptDevices = useSelector(selectKeptDevices);
   const activeDeviceId = useSelector(selectActiveDeviceId);
@@ -28,27 +43,7 @@ export default function useDevices() {
     [storedDevices, t],
   );
 
-  const actions = useMemo(() => {
-    const bindThunk =
-      createThunk =>
-      async (...parameters) => {
-        try {
-          await dispatch(createThunk(...parameters));
-          return true;
-        } catch {
-          dispatch(showSaveFailure());
-          return false;
-        }
-      };
-    return {
-      selectDevice: id => dispatch(activateDevice(id)),
-      updateDevice: bindThunk(updateDevice),
-      updateDeviceProfile: bindThunk(updateDeviceProfile),
-      deleteDevice: bindThunk(deleteDevice),
-      eraseKeptDevice: bindThunk(eraseKeptDevice),
-      setDemoMode: bindThunk(setDemoMode),
-    };
-  }, [dispatch]);
+  const actions = useBoundActions(ACTIONS);
 
   return { devices, keptDevices, activeDeviceId, ...actions };
 }

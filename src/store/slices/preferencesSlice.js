@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { showSaveFailure } from './toastSlice';
+import { attemptSave } from '../attemptSave';
 
 const preferencesSlice = createSlice({
   name: 'preferences',
@@ -20,17 +20,10 @@ export function subscribeToServices({ preferenceService }, dispatch) {
 }
 
 /** Resolves with whether the changes were stored. */
-export const updatePreferences =
-  changes =>
-  async (dispatch, getState, { preferenceService }) => {
-    try {
-      await preferenceService.updatePreferences(changes);
-      return true;
-    } catch {
-      dispatch(showSaveFailure());
-      return false;
-    }
-  };
+export const updatePreferences = changes =>
+  attemptSave(({ preferenceService }) =>
+    preferenceService.updatePreferences(changes),
+  );
 
 /** Null until the preferences are loaded. */
 export const selectPreferences = state => state.preferences.values;

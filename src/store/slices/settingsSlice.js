@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { showSaveFailure, showToast } from './toastSlice';
+import { attemptSave } from '../attemptSave';
+import { showToast } from './toastSlice';
 
 const INITIAL_ENTRY = {
   /** @type {import('../../types/settings').StoredSettings|null} */
@@ -139,9 +140,7 @@ export const createBackup =
     return true;
   };
 
-export const deleteBackup =
-  (deviceId, backupId) =>
-  (dispatch, getState, { settingsService }) =>
-    settingsService
-      .deleteBackup(deviceId, backupId)
-      .catch(() => dispatch(showSaveFailure()));
+export const deleteBackup = (deviceId, backupId) =>
+  attemptSave(({ settingsService }) =>
+    settingsService.deleteBackup(deviceId, backupId),
+  );

@@ -1,5 +1,5 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
-import { showSaveFailure } from './toastSlice';
+import { attemptSave } from '../attemptSave';
 
 export const startServices = createAsyncThunk(
   'startup/start',
@@ -13,17 +13,8 @@ export const stopServices = () => (dispatch, getState, services) =>
   services.stop();
 
 /** Resolves with true, or with false after a reported failure. */
-export const switchToNewDatabase =
-  () =>
-  async (dispatch, getState, { databaseService }) => {
-    try {
-      await databaseService.switchToNewFile();
-      return true;
-    } catch {
-      dispatch(showSaveFailure());
-      return false;
-    }
-  };
+export const switchToNewDatabase = () =>
+  attemptSave(({ databaseService }) => databaseService.switchToNewFile());
 
 /** `corruptionNotice` goes from `none` to `visible` to `dismissed`, so it appears once a launch. */
 const startupSlice = createSlice({

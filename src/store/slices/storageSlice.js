@@ -1,4 +1,5 @@
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { attemptSave } from '../attemptSave';
 import { updatePreferences } from './preferencesSlice';
 import { showSaveFailure } from './toastSlice';
 
@@ -20,7 +21,7 @@ export const changeRetention =
   retentionDays =>
   async (dispatch, getState, { retentionService }) => {
     if (await dispatch(updatePreferences({ retentionDays }))) {
-      await retentionService.prune().catch(() => dispatch(showSaveFailure()));
+      await dispatch(attemptSave(() => retentionService.prune()));
       dispatch(measureStorage());
     }
   };
