@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 import { SCAN_DURATION_S } from '../../config/devices';
 import { JK_SERVICE_UUID } from '../../protocol/jk/gatt';
 import { LOGGER_SERVICE_UUID } from '../../protocol/logger/gatt';
+import { createTimer } from '../../utils/timer';
 import { SECOND_MS } from '../../utils/timing';
 import { mergeAdvertisement } from './scanResults';
 
@@ -20,10 +21,10 @@ export function createScanService({
   clock,
 }) {
   const emitter = createNanoEvents();
+  const countdownTimer = createTimer(clock);
   let state = IDLE_SCAN_STATE;
   let results = [];
   let startTimes = [];
-  let timerId = null;
   let stopTransportScan = null;
   let scanId = 0;
   let subscriptions = [];
@@ -40,15 +41,14 @@ export function createScanService({
       return;
     }
     publishState({ status, remainingS });
-    timerId = clock.setTimeout(
-      () => runCountdown(status, remainingS - 1, onEnd),
-      SECOND_MS,
+    countdownTimer.start(SECOND_MS, () =>
+      runCountdown(status, remainingS - 1, onEnd),
     );
   }
 
   function releaseScan() {
     scanId++;
-    clock.clearTimeout(timerId);
+    countdownTimer.cancel();
     stopTransportScan?.();
     stopTransportScan = null;
   }

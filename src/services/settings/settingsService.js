@@ -4,6 +4,7 @@ import {
   getWriteBlockReason,
 } from '../../battery/writeAccess';
 import CodedError from '../../utils/CodedError';
+import { createTaskQueue } from '../../utils/taskQueue';
 import { readStableSettings } from './settingsReader';
 import { createSettingsRecords } from './settingsRecords';
 import { runWriteTransaction } from './writeTransaction';
@@ -23,7 +24,7 @@ export function createSettingsService({
 }) {
   const emitter = createNanoEvents();
   const writingDeviceIds = new Set();
-  let storageQueue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let unsubscribeFromSettings = null;
 
   const getRecords = deviceId =>
@@ -44,14 +45,12 @@ export function createSettingsService({
       return;
     }
     const { isRelayed } = connectionService.getStatus(deviceId);
-    storageQueue = storageQueue
-      .then(
-        () =>
-          shouldStore() &&
-          getRecords(deviceId).saveSingleRead(read, { isRelayed }),
-      )
-      // The next read is stored again, and recordingService tells the user about a full disk.
-      .catch(() => {});
+    // After a failure the next read is stored again, and recordingService tells the user about a full disk.
+    enqueueTask(
+      () =>
+        shouldStore() &&
+        getRecords(deviceId).saveSingleRead(read, { isRelayed }),
+    ).catch(() => {});
   }
 
   function requireSession(deviceId) {
