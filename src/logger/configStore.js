@@ -8,7 +8,7 @@ const DEFAULT_CONFIG = Object.freeze({
 });
 const MAX_TEXT_LENGTH = 64;
 
-const getTargetKey = targetId => `target${targetId}`;
+const getTargetStorageKey = targetId => `target${targetId}`;
 const isText = value =>
   typeof value === 'string' &&
   value.length > 0 &&
@@ -29,7 +29,8 @@ export function isValidConfig(config) {
 
 /** Stores the configuration, and every earlier target so that its records keep their BMS. */
 export function createConfigStore(keyValueStorage) {
-  const loadTarget = targetId => keyValueStorage.get(getTargetKey(targetId));
+  const loadTarget = targetId =>
+    keyValueStorage.get(getTargetStorageKey(targetId));
   let stored = keyValueStorage.get(CONFIG_KEY) ?? DEFAULT_CONFIG;
   let currentTarget = loadTarget(stored.targetId);
 
@@ -63,7 +64,7 @@ export function createConfigStore(keyValueStorage) {
         address,
         serialNumber: knownSerialNumber ?? serialNumber,
       };
-      keyValueStorage.set(getTargetKey(targetId), target);
+      keyValueStorage.set(getTargetStorageKey(targetId), target);
       keyValueStorage.set(CONFIG_KEY, { linkMode, intervalS, targetId });
       stored = { linkMode, intervalS, targetId };
       currentTarget = target;
@@ -72,7 +73,10 @@ export function createConfigStore(keyValueStorage) {
     setSerialNumber(serialNumber) {
       if (serialNumber !== '' && serialNumber !== currentTarget.serialNumber) {
         currentTarget = { ...currentTarget, serialNumber };
-        keyValueStorage.set(getTargetKey(stored.targetId), currentTarget);
+        keyValueStorage.set(
+          getTargetStorageKey(stored.targetId),
+          currentTarget,
+        );
       }
     },
   };

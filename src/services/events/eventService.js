@@ -26,7 +26,7 @@ export function createEventService({
   const repository = createEventRepository(database);
   const enqueueTask = createTaskQueue();
   const recordersByDeviceId = new Map();
-  let unsubscribeFunctions = [];
+  let subscriptions = [];
 
   const emitChange = () => emitter.emit('changed');
 
@@ -138,7 +138,7 @@ export function createEventService({
       ),
 
     start() {
-      unsubscribeFunctions = [
+      subscriptions = [
         connectionService.on('snapshot', (deviceId, frame) =>
           getRecorder(deviceId).addFrame(frame),
         ),
@@ -149,7 +149,7 @@ export function createEventService({
     },
 
     stop() {
-      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+      subscriptions.forEach(unsubscribe => unsubscribe());
       recordersByDeviceId.forEach(recorder => recorder.interrupt());
     },
   };

@@ -36,7 +36,7 @@ export function createRetentionService({
     return [...new Set(devices.flatMap(device => device?.id ?? []))];
   }
 
-  async function prune() {
+  async function pruneHistory() {
     const retentionDays = getRetentionDays();
     if (retentionDays === null) {
       return;
@@ -59,7 +59,7 @@ export function createRetentionService({
 
   async function pruneAtLaunch() {
     if (await checkLaunchTime({ clock, preferenceStorage })) {
-      await prune();
+      await pruneHistory();
     }
   }
 
@@ -67,7 +67,7 @@ export function createRetentionService({
     on: (eventName, listener) => emitter.on(eventName, listener),
 
     /** Applies the stored retention period. It stops early if that preference changes. */
-    prune,
+    pruneHistory,
 
     /** Resolves with the number of points, of all devices, that `retentionDays` would delete. */
     async countExpiredPoints(retentionDays) {

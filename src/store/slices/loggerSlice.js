@@ -6,21 +6,21 @@ const loggerSlice = createSlice({
   name: 'logger',
   initialState: { byLoggerId: {}, directBatteryIds: [] },
   reducers: {
-    setLoggerStates(state, action) {
+    loggerStatesChanged(state, action) {
       state.byLoggerId = action.payload;
     },
-    setDirectBatteryIds(state, action) {
+    directChoiceChanged(state, action) {
       state.directBatteryIds = action.payload;
     },
   },
 });
 
-const { setLoggerStates, setDirectBatteryIds } = loggerSlice.actions;
+const { loggerStatesChanged, directChoiceChanged } = loggerSlice.actions;
 
 export function subscribeToServices({ loggerService }, dispatch) {
-  loggerService.on('changed', states => dispatch(setLoggerStates(states)));
+  loggerService.on('changed', states => dispatch(loggerStatesChanged(states)));
   loggerService.on('directChoiceChanged', batteryIds =>
-    dispatch(setDirectBatteryIds(batteryIds)),
+    dispatch(directChoiceChanged(batteryIds)),
   );
 }
 

@@ -21,7 +21,7 @@ export const changeRetention =
   retentionDays =>
   async (dispatch, getState, { retentionService }) => {
     if (await dispatch(updatePreferences({ retentionDays }))) {
-      await dispatch(attemptSave(() => retentionService.prune()));
+      await dispatch(attemptSave(() => retentionService.pruneHistory()));
       dispatch(measureStorage());
     }
   };

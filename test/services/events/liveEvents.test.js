@@ -125,7 +125,7 @@ test('pruning deletes only the events before the retention period', async () => 
   await app.importRecords(createRecords(recentTs, 'AA.'));
 
   await app.preferenceService.updatePreferences({ retentionDays: 30 });
-  await app.retentionService.prune();
+  await app.retentionService.pruneHistory();
 
   expect(await app.loadEntries()).toMatchObject([{ startTs: recentTs }]);
 });

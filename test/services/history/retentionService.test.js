@@ -36,7 +36,7 @@ describe.each(DATABASE_VARIANTS)(
       const expiredCount = await retentionService.countExpiredPoints(30);
       await setRetentionDays(30);
 
-      await retentionService.prune();
+      await retentionService.pruneHistory();
 
       expect(expiredCount).toBe(61 + 30);
       expect(await history.loadHistory()).toMatchObject({
@@ -48,7 +48,7 @@ describe.each(DATABASE_VARIANTS)(
     test('a session that ends after the cutoff is kept whole', async () => {
       await setRetentionDays(30);
 
-      await retentionService.prune();
+      await retentionService.pruneHistory();
 
       expect((await history.loadHistory()).sessions).toMatchObject([
         { startTs: cutoffTs + 3 * DAY_MS },
@@ -62,7 +62,7 @@ describe('on one engine', () => {
   beforeEach(() => storeHistory());
 
   test('history is kept forever by default', async () => {
-    await retentionService.prune();
+    await retentionService.pruneHistory();
 
     expect(await countPoints()).toBe(183);
   });
@@ -87,7 +87,10 @@ describe('on one engine', () => {
   test('choosing a longer period stops a running prune', async () => {
     await setRetentionDays(30);
 
-    await Promise.all([retentionService.prune(), setRetentionDays(null)]);
+    await Promise.all([
+      retentionService.pruneHistory(),
+      setRetentionDays(null),
+    ]);
 
     expect(await countPoints()).toBe(183);
   });
@@ -98,7 +101,7 @@ describe('on one engine', () => {
     });
     await setRetentionDays(30);
 
-    await retentionService.prune();
+    await retentionService.pruneHistory();
 
     expect(await countPoints()).toBe(31 + 61);
   });
@@ -113,14 +116,14 @@ describe('on one engine', () => {
     await history.deviceService.setDemoMode(false);
     await setRetentionDays(30);
 
-    await retentionService.prune();
+    await retentionService.pruneHistory();
 
     expect(await countPoints({ deviceId: DEMO_DEVICE_ID })).toBe(0);
   });
 
   test('logger points from before the cutoff do not remove a partly pruned session', async () => {
     await setRetentionDays(30);
-    await retentionService.prune();
+    await retentionService.pruneHistory();
 
     await history.importPoints(
       createPoints({ fromTs: cutoffTs - HOUR_MS / 3, currentA: 10 }),
@@ -135,7 +138,7 @@ describe('on one engine', () => {
 
   test('a partly pruned session that grows starts where its figures start', async () => {
     await setRetentionDays(30);
-    await retentionService.prune();
+    await retentionService.pruneHistory();
 
     await history.importPoints(createHour(cutoffTs + HOUR_MS / 2));
 
