@@ -1,12 +1,12 @@
 import { hasBytesAt } from '../../src/protocol/jk/bytes';
+import { decodeCommand } from '../../src/protocol/jk/commandDecoder';
+import { encodeAcknowledgement } from '../../src/protocol/jk/commands';
 import {
   ACKNOWLEDGEMENT_STATUSES,
   FRAME_TYPES,
   createFrame,
 } from '../../src/protocol/jk/frame';
 import { JK_CHARACTERISTIC } from '../../src/protocol/jk/gatt';
-import { decodeCommand } from '../../src/simulator/commandDecoder';
-import { encodeAcknowledgement } from '../../src/simulator/frameEncoder';
 import { createTimerGroup } from '../../src/simulator/timerGroup';
 import CodedError from '../../src/utils/CodedError';
 

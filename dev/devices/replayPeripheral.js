@@ -1,11 +1,9 @@
+import { decodeCommand } from '../../src/protocol/jk/commandDecoder';
+import { encodeAcknowledgement } from '../../src/protocol/jk/commands';
 import { FRAME_TYPES, getFrameType } from '../../src/protocol/jk/frame';
 import { createFrameAssembler } from '../../src/protocol/jk/frameAssembler';
 import { JK_CHARACTERISTIC } from '../../src/protocol/jk/gatt';
-import { decodeCommand } from '../../src/simulator/commandDecoder';
-import {
-  encodeAcknowledgement,
-  encodeDeviceInfoFrame,
-} from '../../src/simulator/frameEncoder';
+import { encodeDeviceInfoFrame } from '../../src/simulator/frameEncoder';
 import { createJkAdvertisement } from '../../src/simulator/simulatedBms';
 import { createTimerGroup } from '../../src/simulator/timerGroup';
 

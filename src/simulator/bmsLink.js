@@ -1,7 +1,7 @@
+import { decodeCommand } from '../protocol/jk/commandDecoder';
+import { encodeAcknowledgement } from '../protocol/jk/commands';
 import { JK_CHARACTERISTIC } from '../protocol/jk/gatt';
 import CodedError from '../utils/CodedError';
-import { decodeCommand } from './commandDecoder';
-import { encodeAcknowledgement } from './frameEncoder';
 import { createTimerGroup } from './timerGroup';
 
 const ATT_HEADER_LENGTH = 3;

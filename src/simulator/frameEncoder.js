@@ -9,14 +9,7 @@ import {
   SECRET_DEVICE_INFO_FIELDS,
 } from '../protocol/jk/deviceInfoTable';
 import { writeField } from '../protocol/jk/fields';
-import {
-  ACKNOWLEDGEMENT_REGISTER,
-  ACKNOWLEDGEMENT_STATUSES,
-  createCommand,
-  createFrame,
-  FRAME_TYPES,
-  sealFrame,
-} from '../protocol/jk/frame';
+import { createFrame, FRAME_TYPES, sealFrame } from '../protocol/jk/frame';
 import {
   getSettingDefinitions,
   SUPPORTED_REGISTERS_FIELD,
@@ -118,10 +111,4 @@ export function encodeDeviceInfoFrame(deviceInfo) {
   writeFields(frame, DEVICE_INFO_FIELDS, deviceInfo);
   writeFields(frame, SECRET_DEVICE_INFO_FIELDS, FACTORY_PASSCODES);
   return sealFrame(frame);
-}
-
-export function encodeAcknowledgement(
-  status = ACKNOWLEDGEMENT_STATUSES.processed,
-) {
-  return createCommand(ACKNOWLEDGEMENT_REGISTER, [status]);
 }

@@ -1,6 +1,9 @@
 import { range as createRange } from 'd3-array';
 import { concatBytes } from '../../src/protocol/jk/bytes';
-import { encodeSettingWrite } from '../../src/protocol/jk/commands';
+import {
+  encodeAcknowledgement,
+  encodeSettingWrite,
+} from '../../src/protocol/jk/commands';
 import { PROTOCOLS } from '../../src/protocol/jk/protocols';
 import { getSettingDefinitions } from '../../src/protocol/jk/settingsTable';
 import { createStreamDecoder } from '../../src/protocol/jk/streamDecoder';
@@ -8,7 +11,6 @@ import { redactNotifications } from '../../src/protocol/jk/streamRedaction';
 import { createUartDecoder } from '../../src/protocol/jk/uart';
 import { DEFAULT_SETTINGS } from '../../src/simulator/defaultSettings';
 import {
-  encodeAcknowledgement,
   encodeCellFrame,
   encodeDeviceInfoFrame,
   encodeSettingsFrame,

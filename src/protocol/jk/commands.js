@@ -1,5 +1,9 @@
 import { writeField } from './fields';
-import { createCommand } from './frame';
+import {
+  ACKNOWLEDGEMENT_REGISTER,
+  ACKNOWLEDGEMENT_STATUSES,
+  createCommand,
+} from './frame';
 import { clampSettingValue, findSettingDefinition } from './settingsTable';
 
 export const REQUEST_REGISTERS = { settings: 0x96, deviceInfo: 0x97 };
@@ -40,4 +44,10 @@ export function encodeSettingWrite(protocol, key, value) {
     clampSettingValue(definition, value),
   );
   return createCommand(definition.register, valueBytes);
+}
+
+export function encodeAcknowledgement(
+  status = ACKNOWLEDGEMENT_STATUSES.processed,
+) {
+  return createCommand(ACKNOWLEDGEMENT_REGISTER, [status]);
 }

@@ -1,5 +1,5 @@
-import { decodeCommand } from '../../simulator/commandDecoder';
-import { encodeAcknowledgement } from '../../simulator/frameEncoder';
+import { decodeCommand } from '../../protocol/jk/commandDecoder';
+import { encodeAcknowledgement } from '../../protocol/jk/commands';
 import CodedError from '../../utils/CodedError';
 import { createTimer } from '../../utils/timer';
 

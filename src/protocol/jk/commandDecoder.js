@@ -1,13 +1,13 @@
-import { hasBytesAt } from '../protocol/jk/bytes';
-import { getWriteValueField, REQUEST_REGISTERS } from '../protocol/jk/commands';
-import { readField } from '../protocol/jk/fields';
+import { hasBytesAt } from './bytes';
+import { getWriteValueField, REQUEST_REGISTERS } from './commands';
+import { readField } from './fields';
 import {
   COMMAND_HEADER,
   COMMAND_LENGTH,
   COMMAND_OFFSETS,
   hasValidChecksum,
-} from '../protocol/jk/frame';
-import { getSettingDefinitions } from '../protocol/jk/settingsTable';
+} from './frame';
+import { getSettingDefinitions } from './settingsTable';
 
 const REQUEST_TYPES = {
   [REQUEST_REGISTERS.deviceInfo]: 'deviceInfoRequest',
