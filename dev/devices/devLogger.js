@@ -1,8 +1,8 @@
 import { createSimulatedLogger } from '../../src/simulator/simulatedLogger';
-import { createSimulatedCard } from '../../src/simulator/simulatedStorage';
 import { floorTs } from '../../src/utils/timeRange';
 import { MINUTE_MS, SECOND_MS } from '../../src/utils/timing';
 import { BLE_IDS, BMS_PRESETS } from './presets';
+import { createSimulatedCard } from './simulatedCard';
 
 export const LOGGER_BLE_ID = '24:58:7C:C3:11:05';
 

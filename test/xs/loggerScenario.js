@@ -1,9 +1,7 @@
+import { createSimulatedCard } from '../../dev/devices/simulatedCard';
 import { createStreamDecoder } from '../../src/protocol/jk/streamDecoder';
 import { getDemoReading } from '../../src/simulator/demoPack';
-import {
-  createSimulatedCard,
-  createSimulatedFlash,
-} from '../../src/simulator/simulatedStorage';
+import { createSimulatedFlash } from '../../src/simulator/simulatedStorage';
 import {
   BLE_CONFIG,
   createHistory,

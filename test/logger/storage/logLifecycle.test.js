@@ -1,8 +1,6 @@
+import { createSimulatedCard } from '../../../dev/devices/simulatedCard';
 import { getDemoReading } from '../../../src/simulator/demoPack';
-import {
-  createSimulatedCard,
-  createSimulatedFlash,
-} from '../../../src/simulator/simulatedStorage';
+import { createSimulatedFlash } from '../../../src/simulator/simulatedStorage';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/timing';
 import {
   createHistory,
