@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { isPackLive } from '../../battery/bankTotals';
-import useBluetoothProblem from '../../hooks/useBluetoothProblem';
 import NoticeBanner from '../common/NoticeBanner';
 import BluetoothProblemBanner, {
   isBluetoothProblem,
@@ -13,7 +12,6 @@ export default function BankNotices({
   onRetry,
 }) {
   const { t } = useTranslation();
-  const { openBluetoothProblemSettings } = useBluetoothProblem();
   const bluetoothProblem = packStates
     .map(({ status }) => status.reason)
     .find(isBluetoothProblem);
@@ -28,10 +26,7 @@ export default function BankNotices({
   return (
     <>
       {bluetoothProblem && (
-        <BluetoothProblemBanner
-          problem={bluetoothProblem}
-          onOpenSettings={openBluetoothProblemSettings}
-        />
+        <BluetoothProblemBanner problem={bluetoothProblem} />
       )}
       {hasTotals && excludedPacks.length > 0 && (
         <NoticeBanner

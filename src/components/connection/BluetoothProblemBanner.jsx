@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import useBluetoothProblem from '../../hooks/useBluetoothProblem';
 import NoticeBanner from '../common/NoticeBanner';
 
 const PROBLEM_ICONS = {
@@ -10,9 +11,10 @@ const PROBLEM_ICONS = {
 
 export const isBluetoothProblem = code => code in PROBLEM_ICONS;
 
-/** @param {{problem: import('../../types/connection').BluetoothProblem, onOpenSettings: () => void}} props */
-export default function BluetoothProblemBanner({ problem, onOpenSettings }) {
+/** @param {{problem: import('../../types/connection').BluetoothProblem}} props */
+export default function BluetoothProblemBanner({ problem }) {
   const { t } = useTranslation();
+  const { openBluetoothProblemSettings } = useBluetoothProblem();
   const hasRemedy = problem !== 'bluetoothUnsupported';
   return (
     <NoticeBanner
@@ -24,7 +26,7 @@ export default function BluetoothProblemBanner({ problem, onOpenSettings }) {
         hasRemedy
           ? {
               label: t(`connection.problems.${problem}.action`),
-              onPress: () => onOpenSettings(),
+              onPress: () => openBluetoothProblemSettings(),
             }
           : undefined
       }

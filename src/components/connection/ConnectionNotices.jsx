@@ -10,7 +10,7 @@ import BluetoothProblemBanner, {
 /** The banners that explain why a device's values are missing or doubtful. */
 export default function ConnectionNotices({ device }) {
   const { t } = useTranslation();
-  const { status, openBluetoothProblemSettings } = useConnection(device.id);
+  const { status } = useConnection(device.id);
   const { updateDevice } = useDevices();
   const protocols = {
     detected: status.detectedProtocol,
@@ -19,10 +19,7 @@ export default function ConnectionNotices({ device }) {
   return (
     <>
       {isBluetoothProblem(status.reason) && (
-        <BluetoothProblemBanner
-          problem={status.reason}
-          onOpenSettings={openBluetoothProblemSettings}
-        />
+        <BluetoothProblemBanner problem={status.reason} />
       )}
       <RelayNotice batteryId={device.id} status={status} />
       {status.reason === 'connectFailed' && !status.isRelayed && (

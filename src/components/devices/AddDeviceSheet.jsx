@@ -21,8 +21,7 @@ const ERROR_MESSAGE_KEYS = {
 /** Identifies the BMS of `scanResult`, then names and saves it. A logger is only named. */
 export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
   const { t } = useTranslation();
-  const { bluetoothProblem, openBluetoothProblemSettings } =
-    useBluetoothProblem();
+  const { bluetoothProblem } = useBluetoothProblem();
   const isLogger = scanResult.category === 'logger';
   const { identity, errorCode, retryIdentification } = useBmsIdentity(
     isLogger ? null : scanResult.bleId,
@@ -55,10 +54,7 @@ export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
         }
       >
         {bluetoothProblem !== null && (
-          <BluetoothProblemBanner
-            problem={bluetoothProblem}
-            onOpenSettings={openBluetoothProblemSettings}
-          />
+          <BluetoothProblemBanner problem={bluetoothProblem} />
         )}
       </BottomSheet>
     );

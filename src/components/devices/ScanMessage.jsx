@@ -25,15 +25,9 @@ const MESSAGES_BY_STATUS = {
 /** Shows the BluetoothProblem, or else why `scan` has no results. */
 export default function ScanMessage({ scan }) {
   const { t } = useTranslation();
-  const { bluetoothProblem, openBluetoothProblemSettings } =
-    useBluetoothProblem();
+  const { bluetoothProblem } = useBluetoothProblem();
   if (bluetoothProblem !== null) {
-    return (
-      <BluetoothProblemBanner
-        problem={bluetoothProblem}
-        onOpenSettings={openBluetoothProblemSettings}
-      />
-    );
+    return <BluetoothProblemBanner problem={bluetoothProblem} />;
   }
   if (scan.results.length > 0) {
     return null;

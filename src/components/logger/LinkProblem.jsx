@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import useBluetoothProblem from '../../hooks/useBluetoothProblem';
 import NoticeBanner from '../common/NoticeBanner';
 import StateMessage from '../common/StateMessage';
 import BluetoothProblemBanner, {
@@ -9,14 +8,8 @@ import BluetoothProblemBanner, {
 /** Explains why the link to the logger is offline: as a banner, or filling a screen that has nothing else to show. */
 export default function LinkProblem({ errorCode, isFullScreen, onRetry }) {
   const { t } = useTranslation();
-  const { openBluetoothProblemSettings } = useBluetoothProblem();
   if (isBluetoothProblem(errorCode)) {
-    return (
-      <BluetoothProblemBanner
-        problem={errorCode}
-        onOpenSettings={openBluetoothProblemSettings}
-      />
-    );
+    return <BluetoothProblemBanner problem={errorCode} />;
   }
   const key =
     errorCode === 'incompatibleLogger' ? 'incompatible' : 'unreachable';
