@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useMetricValue from '../../hooks/useMetricValue';
-import HeroCard from './HeroCard';
+import HeroCard from '../common/HeroCard';
 import HeroFact from './HeroFact';
 
 /** What a balancer has in place of a charge: the cell difference and the balancing current. */

@@ -3,7 +3,7 @@ import { estimateRemainingTime } from '../../battery/chargeState';
 import useFormatter from '../../hooks/useFormatter';
 import useLiveValue from '../../hooks/useLiveValue';
 import { MINUTE_MS } from '../../utils/timing';
-import HeroCard from './HeroCard';
+import HeroCard from '../common/HeroCard';
 import HeroFact from './HeroFact';
 
 /** The time to full or empty, and the remaining charge. */

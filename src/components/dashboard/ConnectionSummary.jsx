@@ -3,7 +3,7 @@ import useCurrentTime from '../../hooks/useCurrentTime';
 import useFormatter from '../../hooks/useFormatter';
 import { SECOND_MS } from '../../utils/timing';
 import ActionButton from '../common/ActionButton';
-import HeroCard from './HeroCard';
+import HeroCard from '../common/HeroCard';
 import HeroFact from './HeroFact';
 
 /** Returns the keys of the text and of the button for a ConnectionStatus without fresh values. */

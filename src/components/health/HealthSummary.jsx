@@ -5,10 +5,10 @@ import { ANALYSIS_PERIOD_MS } from '../../battery/health/healthLimits';
 import { SPACING } from '../../config/theme/dimensions';
 import useFormatter from '../../hooks/useFormatter';
 import { DAY_MS, SECOND_MS } from '../../utils/timing';
+import HeroCard from '../common/HeroCard';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import TintedCard from '../common/TintedCard';
-import HeroCard from '../dashboard/HeroCard';
 import HeroFact from '../dashboard/HeroFact';
 
 const VERDICT_ICONS = {

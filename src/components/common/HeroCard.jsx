@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme/dimensions';
-import TintedCard from '../common/TintedCard';
+import TintedCard from './TintedCard';
 
 /** The translucent card at the foot of the hero. */
 export default function HeroCard({ children }) {
