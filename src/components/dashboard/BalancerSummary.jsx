@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useMetricValue from '../../hooks/useMetricValue';
 import HeroCard from '../common/HeroCard';
-import HeroFact from './HeroFact';
+import HeroFact from '../common/HeroFact';
 
 /** What a balancer has in place of a charge: the cell difference and the balancing current. */
 export default function BalancerSummary({ deviceId }) {

@@ -4,7 +4,7 @@ import useFormatter from '../../hooks/useFormatter';
 import useLiveValue from '../../hooks/useLiveValue';
 import { MINUTE_MS } from '../../utils/timing';
 import HeroCard from '../common/HeroCard';
-import HeroFact from './HeroFact';
+import HeroFact from '../common/HeroFact';
 
 /** The time to full or empty, and the remaining charge. */
 export default function ChargeSummary({ deviceId }) {

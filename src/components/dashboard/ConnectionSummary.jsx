@@ -4,7 +4,7 @@ import useFormatter from '../../hooks/useFormatter';
 import { SECOND_MS } from '../../utils/timing';
 import ActionButton from '../common/ActionButton';
 import HeroCard from '../common/HeroCard';
-import HeroFact from './HeroFact';
+import HeroFact from '../common/HeroFact';
 
 /** Returns the keys of the text and of the button for a ConnectionStatus without fresh values. */
 function getSummaryKeys({ state, nextRetryAt }) {

@@ -6,10 +6,10 @@ import { SPACING } from '../../config/theme/dimensions';
 import useFormatter from '../../hooks/useFormatter';
 import { DAY_MS, SECOND_MS } from '../../utils/timing';
 import HeroCard from '../common/HeroCard';
+import HeroFact from '../common/HeroFact';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import TintedCard from '../common/TintedCard';
-import HeroFact from '../dashboard/HeroFact';
 
 const VERDICT_ICONS = {
   findings: { name: 'alert', color: 'gaugeWarning' },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import ThemedText from '../common/ThemedText';
+import ThemedText from './ThemedText';
 
 /** A label above a short text, in a HeroCard. */
 export default function HeroFact({ label, text, isAtEnd = false }) {
