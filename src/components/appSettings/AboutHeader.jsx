@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { displayName, version } from '../../../app.json';
 import { SPACING } from '../../config/theme/dimensions';
+import Logo from '../common/Logo';
 import NoticeBanner from '../common/NoticeBanner';
 import ThemedText from '../common/ThemedText';
 import TintedCard from '../common/TintedCard';
-import Logo from '../devices/Logo';
 
 export default function AboutHeader() {
   const { t } = useTranslation();

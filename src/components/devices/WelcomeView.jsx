@@ -9,10 +9,10 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme/dimensions';
 import ActionButton from '../common/ActionButton';
+import Logo from '../common/Logo';
 import ThemedText from '../common/ThemedText';
 import FocusedStatusBar from '../layout/FocusedStatusBar';
 import HeroPanel from '../layout/HeroPanel';
-import Logo from './Logo';
 
 /** The first launch: no saved device and no scan yet. */
 export default function WelcomeView({ onScan, onDemo }) {
