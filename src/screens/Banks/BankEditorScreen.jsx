@@ -5,7 +5,7 @@ import ActionButton from '../../components/common/ActionButton';
 import FormTextField from '../../components/common/FormTextField';
 import ConfirmationSheet from '../../components/layout/ConfirmationSheet';
 import ScreenLayout from '../../components/layout/ScreenLayout';
-import UnsavedEditsGuard from '../../components/settings/UnsavedEditsGuard';
+import UnsavedEditsGuard from '../../components/layout/UnsavedEditsGuard';
 import useBankForm from '../../hooks/useBankForm';
 import useBanks from '../../hooks/useBanks';
 

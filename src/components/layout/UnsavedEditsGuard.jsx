@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import ConfirmationSheet from '../layout/ConfirmationSheet';
+import ConfirmationSheet from './ConfirmationSheet';
 
 /** Asks before the screen is left while `hasEdits` is true. `message` replaces the text about BMS settings. */
 export default function UnsavedEditsGuard({ hasEdits, message }) {
