@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import useConnection from '../../hooks/useConnection';
 import useDevices from '../../hooks/useDevices';
 import NoticeBanner from '../common/NoticeBanner';
-import RelayNotice from '../logger/RelayNotice';
 import BluetoothProblemBanner, {
   isBluetoothProblem,
 } from './BluetoothProblemBanner';
+import RelayNotice from './RelayNotice';
 
 /** The banners that explain why a device's values are missing or doubtful. */
 export default function ConnectionNotices({ device }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import NoticeBanner from '../common/NoticeBanner';
+import RelayNotice from '../connection/RelayNotice';
 import LinkProblem from './LinkProblem';
-import RelayNotice from './RelayNotice';
 
 /** The banners for the problems in a LoggerState. SyncSummary reports a failed sync. */
 export default function LoggerNotices({ state, onRetry }) {
