@@ -31,3 +31,7 @@ export function findNotableCounters(counters) {
   };
   return Object.keys(isNotableByName).filter(name => isNotableByName[name]);
 }
+
+/** Whether a ConnectionStatus is connected and its last reading is fresh. */
+export const isLinkLive = ({ state, isStale }) =>
+  state === 'connected' && !isStale;

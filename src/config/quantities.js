@@ -14,3 +14,6 @@ export const QUANTITIES = {
   signalStrength: { unit: 'dBm', decimals: 0 },
   count: { unit: '', decimals: 0 },
 };
+
+/** Replaces a result of `formatQuantity` where the layout needs a value and none is known. */
+export const UNKNOWN_QUANTITY = { number: '–', unit: '', text: '' };

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isLinkLive } from '../../config/linkQuality';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../config/theme/dimensions';
 import useConnection from '../../hooks/useConnection';
 import HeroPanel from '../layout/HeroPanel';
@@ -16,7 +17,7 @@ export default function DashboardHero({ device, hasSnapshot, ...headerProps }) {
   const { left, right } = useSafeAreaInsets();
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_MIN_WIDTH;
   const { status, connectDevice } = useConnection(device.id);
-  const isLive = hasSnapshot && status.state === 'connected' && !status.isStale;
+  const isLive = hasSnapshot && isLinkLive(status);
   const LiveSummary =
     status.detectedProtocol === 'JK04' ? BalancerSummary : ChargeSummary;
   return (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isBattery } from '../../config/devices';
 import useBanks from '../../hooks/useBanks';
 import useDevices from '../../hooks/useDevices';
 import { getDeviceLabel } from '../../utils/deviceLabel';
@@ -10,14 +11,12 @@ export default function DeviceSwitcherSheet({ onNavigate, onDismiss }) {
   const { t } = useTranslation();
   const { devices, activeDeviceId, selectDevice } = useDevices();
   const { selectedBank } = useBanks();
-  const options = devices
-    .filter(({ kind }) => kind !== 'logger')
-    .map(device => ({
-      value: device.id,
-      label: getDeviceLabel(device, devices),
-      description: device.model,
-      icon: device.kind === 'demo' ? 'play-circle-outline' : 'battery-70',
-    }));
+  const options = devices.filter(isBattery).map(device => ({
+    value: device.id,
+    label: getDeviceLabel(device, devices),
+    description: device.model,
+    icon: device.kind === 'demo' ? 'play-circle-outline' : 'battery-70',
+  }));
 
   function switchToDevice(deviceId) {
     onDismiss();

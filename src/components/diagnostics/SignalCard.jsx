@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getSignalLevel } from '../../config/linkQuality';
+import { UNKNOWN_QUANTITY } from '../../config/quantities';
 import { SPACING } from '../../config/theme/dimensions';
 import useConnection from '../../hooks/useConnection';
 import useFormatter from '../../hooks/useFormatter';
@@ -11,8 +12,6 @@ import TintedCard from '../common/TintedCard';
 import ConnectionButton from '../connection/ConnectionButton';
 import ConnectionChip from '../connection/ConnectionChip';
 import SignalChart from './SignalChart';
-
-const UNKNOWN_VALUE = { number: '–', unit: '' };
 
 const LEVEL_PILLS = {
   strong: { icon: 'signal-cellular-3' },
@@ -37,7 +36,7 @@ export default function SignalCard({ device, rssiHistory }) {
           variant="display"
           label={t('diagnostics.signal.title')}
           quantity={
-            level ? formatQuantity('signalStrength', rssi) : UNKNOWN_VALUE
+            level ? formatQuantity('signalStrength', rssi) : UNKNOWN_QUANTITY
           }
           style={styles.value}
         />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { UNKNOWN_QUANTITY } from '../../config/quantities';
 import useFormatter from '../../hooks/useFormatter';
 import BarIndicator from './BarIndicator';
 import CellIndicator from './CellIndicator';
@@ -10,7 +11,6 @@ import RingIndicator from './RingIndicator';
 
 const WARNING_SOC_PCT = 20;
 const CRITICAL_SOC_PCT = 10;
-const UNKNOWN_VALUE = { number: '–', unit: '', text: '' };
 
 const INDICATORS = {
   ring: RingIndicator,
@@ -41,7 +41,7 @@ function BatteryIndicator({
   const { formatQuantity } = useFormatter();
   const Indicator = INDICATORS[indicatorStyle];
   const quantity =
-    socPct === null ? UNKNOWN_VALUE : formatQuantity('percent', socPct);
+    socPct === null ? UNKNOWN_QUANTITY : formatQuantity('percent', socPct);
   const fillColor = getFillColor(socPct, isStale);
   const renderReadout = layoutProps => (
     <IndicatorReadout

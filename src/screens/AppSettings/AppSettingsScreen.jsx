@@ -8,6 +8,7 @@ import RowGroup from '../../components/common/RowGroup';
 import SwitchRow from '../../components/common/SwitchRow';
 import TitledSection from '../../components/common/TitledSection';
 import ScreenLayout from '../../components/layout/ScreenLayout';
+import { isBattery } from '../../config/devices';
 import useDevices from '../../hooks/useDevices';
 import usePreferences from '../../hooks/usePreferences';
 import { getDeviceLabel } from '../../utils/deviceLabel';
@@ -27,17 +28,15 @@ export default function AppSettingsScreen({ navigation }) {
       </TitledSection>
       <RegionSection preferences={preferences} onChange={updatePreferences} />
       <HistorySection retentionDays={preferences.retentionDays} />
-      {devices
-        .filter(({ kind }) => kind !== 'logger')
-        .map(device => (
-          <DeviceOptionsSection
-            key={device.id}
-            device={device}
-            deviceLabel={getDeviceLabel(device, devices)}
-            onChangeDevice={changes => updateDevice(device.id, changes)}
-            onChangeProfile={changes => updateDeviceProfile(device.id, changes)}
-          />
-        ))}
+      {devices.filter(isBattery).map(device => (
+        <DeviceOptionsSection
+          key={device.id}
+          device={device}
+          deviceLabel={getDeviceLabel(device, devices)}
+          onChangeDevice={changes => updateDevice(device.id, changes)}
+          onChangeProfile={changes => updateDeviceProfile(device.id, changes)}
+        />
+      ))}
       <TitledSection title={t('more.sections.app')}>
         <RowGroup>
           <SwitchRow

@@ -5,13 +5,14 @@ import CounterSection from '../../components/diagnostics/CounterSection';
 import RecordingSection from '../../components/diagnostics/RecordingSection';
 import SignalCard from '../../components/diagnostics/SignalCard';
 import ScreenLayout from '../../components/layout/ScreenLayout';
+import { isLinkLive } from '../../config/linkQuality';
 import useDevices from '../../hooks/useDevices';
 import useDiagnostics from '../../hooks/useDiagnostics';
 import useLiveValue from '../../hooks/useLiveValue';
 import { getDeviceLabel } from '../../utils/deviceLabel';
 
 const selectIsReceiving = ({ status }) =>
-  status.state === 'connected' && !status.isStale && !status.hasBadFrames;
+  isLinkLive(status) && !status.hasBadFrames;
 
 export default function DiagnosticsScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
+import { isBattery } from '../../config/devices';
 import CodedError from '../../utils/CodedError';
 import { IDLE_STATUS } from './connectionStatus';
 import { createDeadlineClock } from './deadlineClock';
@@ -77,7 +78,8 @@ export function createConnectionService({
   function getOrCreateConnection(deviceId) {
     const device = deviceService
       .getDevices()
-      .find(({ id, kind }) => id === deviceId && kind !== 'logger');
+      .filter(isBattery)
+      .find(({ id }) => id === deviceId);
     if (device !== undefined && !connections.has(deviceId)) {
       const connection = createDeviceConnection({
         deviceId,

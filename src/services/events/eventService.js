@@ -6,6 +6,7 @@ import {
   MAX_BRIDGED_GAP_MS,
 } from '../../battery/events/timeline';
 import { DEMO_DEVICE_ID } from '../../config/devices';
+import { isLinkLive } from '../../config/linkQuality';
 import { createEventRepository } from '../../database/eventRepository';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { createDemoRecords } from './demoRecords';
@@ -94,8 +95,8 @@ export function createEventService({
     };
   }
 
-  function handleStatus(deviceId, { state, isStale }) {
-    if (state !== 'connected' || isStale) {
+  function handleStatus(deviceId, status) {
+    if (!isLinkLive(status)) {
       recordersByDeviceId.get(deviceId)?.interrupt();
     }
   }
