@@ -42,15 +42,19 @@ export default function useSettingTexts(protocol) {
       });
     }
 
+    const describeChange = ({ key, oldValue, newValue }) =>
+      t('settings.change', {
+        oldValue: formatSetting(key, oldValue).text,
+        newValue: formatSetting(key, newValue).text,
+      });
+
     return {
       getSettingLabel,
       formatSetting,
       describeIssue,
-      describeChange: ({ key, oldValue, newValue }) =>
-        t('settings.change', {
-          oldValue: formatSetting(key, oldValue).text,
-          newValue: formatSetting(key, newValue).text,
-        }),
+      describeChange,
+      describeChangeWithLabel: change =>
+        `${getSettingLabel(change.key)}: ${describeChange(change)}`,
       describeRisk: ({ key, risk, limit }, chemistry) =>
         t(`settings.risks.${risk}`, {
           chemistry: t(`settings.chemistry.names.${chemistry}`),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isPackLive } from '../../battery/bankTotals';
-import { SPACING } from '../../config/theme/dimensions';
+import { ROW_PRESSED_SCALE, SPACING } from '../../config/theme/dimensions';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useFormatter from '../../hooks/useFormatter';
 import { MINUTE_MS, SECOND_MS } from '../../utils/timing';
@@ -42,7 +42,7 @@ export default function PackRow({ pack, isUnderloaded, onPress }) {
     <ScalePressable
       aria-label={spokenText.join(', ')}
       accessibilityHint={t('banks.packs.openDashboard')}
-      pressedScale={0.985}
+      pressedScale={ROW_PRESSED_SCALE}
       onPress={onPress}
       style={styles.fill}
     >

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config/theme/dimensions';
+import { ROW_PRESSED_SCALE, SPACING } from '../../config/theme/dimensions';
 import IconBadge from './IconBadge';
 import ScalePressable from './ScalePressable';
 import ThemedIcon from './ThemedIcon';
@@ -59,7 +59,7 @@ export default function ListRow({
   return (
     <ScalePressable
       aria-label={spokenText}
-      pressedScale={0.985}
+      pressedScale={ROW_PRESSED_SCALE}
       onPress={onPress}
       style={styles.row}
       {...pressableProps}

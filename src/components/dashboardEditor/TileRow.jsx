@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { METRICS } from '../../config/metrics';
-import { MIN_TOUCH_SIZE, SPACING } from '../../config/theme/dimensions';
+import {
+  MIN_TOUCH_SIZE,
+  ROW_PRESSED_SCALE,
+  SPACING,
+} from '../../config/theme/dimensions';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import ScalePressable from '../common/ScalePressable';
 import SwitchGlyph from '../common/SwitchGlyph';
@@ -55,7 +59,7 @@ export default function TileRow({
         aria-checked={isVisible}
         accessibilityActions={moveActions}
         onAccessibilityAction={moveRow}
-        pressedScale={0.985}
+        pressedScale={ROW_PRESSED_SCALE}
         onPress={() => onSetVisible(key, !isVisible)}
         style={styles.toggle}
       >

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config/theme/dimensions';
+import { ROW_PRESSED_SCALE, SPACING } from '../../config/theme/dimensions';
 import useCurrentTime from '../../hooks/useCurrentTime';
 import useDeviceSummary from '../../hooks/useDeviceSummary';
 import useFormatter from '../../hooks/useFormatter';
@@ -39,7 +39,7 @@ export default function SavedDeviceSummary({ device, label, onPress }) {
       aria-label={[label, description, stateOfCharge?.text]
         .filter(Boolean)
         .join(', ')}
-      pressedScale={0.985}
+      pressedScale={ROW_PRESSED_SCALE}
       onPress={onPress}
       style={styles.row}
     >

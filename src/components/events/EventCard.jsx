@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { SPACING } from '../../config/theme/dimensions';
+import { ROW_PRESSED_SCALE, SPACING } from '../../config/theme/dimensions';
 import useEventTexts from '../../hooks/useEventTexts';
 import LabeledValue from '../common/LabeledValue';
 import ScalePressable from '../common/ScalePressable';
@@ -28,7 +28,7 @@ export default function EventCard({ entry, nowTs, onPress, style }) {
     <ScalePressable
       aria-label={spokenText}
       accessibilityHint={t('events.openHistory')}
-      pressedScale={0.985}
+      pressedScale={ROW_PRESSED_SCALE}
       onPress={onPress}
       style={style}
     >

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { SPACING } from '../../config/theme/dimensions';
+import { ROW_PRESSED_SCALE, SPACING } from '../../config/theme/dimensions';
 import useFormatter from '../../hooks/useFormatter';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import IconBadge from '../common/IconBadge';
@@ -62,7 +62,7 @@ export default function SessionRow({ session, isFirst, isLast, onPress }) {
           .filter(Boolean)
           .join(', ')}
         accessibilityHint={t('history.sessions.hint')}
-        pressedScale={0.985}
+        pressedScale={ROW_PRESSED_SCALE}
         onPress={() => onPress(session)}
         style={styles.row}
       >

@@ -7,7 +7,7 @@ import ChangeList from './ChangeList';
 /** A running or failed WriteReport, with the status of each value. */
 export default function WriteProgress({ protocol, report }) {
   const { t } = useTranslation();
-  const { describeChange, getSettingLabel } = useSettingTexts(protocol);
+  const { describeChangeWithLabel } = useSettingTexts(protocol);
   const { state, changes, failureCode, unexpectedChanges } = report;
   const appliedCount = changes.filter(
     ({ status }) => status === 'applied',
@@ -26,10 +26,7 @@ export default function WriteProgress({ protocol, report }) {
               `settings.blockReasons.${failureCode}`,
               'settings.failures.internalError',
             ]),
-            ...unexpectedChanges.map(
-              change =>
-                `${getSettingLabel(change.key)}: ${describeChange(change)}`,
-            ),
+            ...unexpectedChanges.map(describeChangeWithLabel),
           ].join('\n')}
         />
       ) : (

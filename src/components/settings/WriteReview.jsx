@@ -7,7 +7,7 @@ import ChangeList from './ChangeList';
 /** The diff to confirm. `review` is the result of `useWriteReview`. */
 export default function WriteReview({ protocol, review, report, blockReason }) {
   const { t } = useTranslation();
-  const { describeChange, describeIssue, getSettingLabel } =
+  const { describeChangeWithLabel, describeIssue, getSettingLabel } =
     useSettingTexts(protocol);
 
   return (
@@ -18,10 +18,7 @@ export default function WriteReview({ protocol, review, report, blockReason }) {
           title={t('settings.review.settingsChanged.title')}
           message={[
             t('settings.review.settingsChanged.message'),
-            ...report.unexpectedChanges.map(
-              change =>
-                `${getSettingLabel(change.key)}: ${describeChange(change)}`,
-            ),
+            ...report.unexpectedChanges.map(describeChangeWithLabel),
           ].join('\n')}
         />
       )}
