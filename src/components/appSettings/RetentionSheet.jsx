@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useFormatter from '../../hooks/useFormatter';
 import ActionButton from '../common/ActionButton';
+import CancelButton from '../common/CancelButton';
 import NoticeBanner from '../common/NoticeBanner';
 import ChoiceSheet from '../layout/ChoiceSheet';
 
@@ -69,11 +70,7 @@ export default function RetentionSheet({
               label={t('appSettings.retention.confirm')}
               onPress={() => onChange(shortening.days)}
             />
-            <ActionButton
-              variant="text"
-              label={t('common.cancel')}
-              onPress={onDismiss}
-            />
+            <CancelButton onPress={onDismiss} />
           </>
         )
       }

@@ -6,6 +6,7 @@ import useAddDeviceForm from '../../hooks/useAddDeviceForm';
 import useBluetoothProblem from '../../hooks/useBluetoothProblem';
 import useBmsIdentity from '../../hooks/useBmsIdentity';
 import ActionButton from '../common/ActionButton';
+import CancelButton from '../common/CancelButton';
 import BluetoothProblemBanner from '../connection/BluetoothProblemBanner';
 import BottomSheet from '../layout/BottomSheet';
 import BmsIdentityCard from './BmsIdentityCard';
@@ -28,9 +29,7 @@ export default function AddDeviceSheet({ scanResult, onSaved, onClose }) {
   );
   const form = useAddDeviceForm({ scanResult, identity, onSaved, onClose });
   const name = scanResult.name ?? t('devices.scan.unnamed');
-  const cancelButton = (
-    <ActionButton variant="text" label={t('common.cancel')} onPress={onClose} />
-  );
+  const cancelButton = <CancelButton onPress={onClose} />;
 
   if (errorCode !== null) {
     const messageKey = ERROR_MESSAGE_KEYS[errorCode];

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useRenameDeviceForm from '../../hooks/useRenameDeviceForm';
 import ActionButton from '../common/ActionButton';
+import CancelButton from '../common/CancelButton';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import BottomSheet from '../layout/BottomSheet';
@@ -18,9 +19,7 @@ export default function EditDeviceSheet({
   const { t } = useTranslation();
   const [step, setStep] = useState(initialStep);
   const form = useRenameDeviceForm(device, onClose);
-  const cancelButton = (
-    <ActionButton variant="text" label={t('common.cancel')} onPress={onClose} />
-  );
+  const cancelButton = <CancelButton onPress={onClose} />;
 
   function confirmDelete(keepHistory) {
     onClose();

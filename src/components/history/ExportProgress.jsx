@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme/dimensions';
 import useFormatter from '../../hooks/useFormatter';
-import ActionButton from '../common/ActionButton';
+import CancelButton from '../common/CancelButton';
 import ProgressTrack from '../common/ProgressTrack';
 import ThemedText from '../common/ThemedText';
 import TintedCard from '../common/TintedCard';
@@ -21,11 +21,7 @@ export default function ExportProgress({ ratio, onCancel }) {
         </ThemedText>
         <ProgressTrack ratio={ratio} label={t('history.export.action')} />
       </View>
-      <ActionButton
-        variant="text"
-        label={t('common.cancel')}
-        onPress={onCancel}
-      />
+      <CancelButton onPress={onCancel} />
     </TintedCard>
   );
 }

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme/dimensions';
 import useFormatter from '../../hooks/useFormatter';
 import { SECOND_MS } from '../../utils/timing';
+import IconNote from '../common/IconNote';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import TitledSection from '../common/TitledSection';
-import WarningLine from './WarningLine';
 
 /** `onChange` receives the type of the choice. The rows cannot be pressed during an operation. */
 export default function RecordingSection({ state, batteryName, onChange }) {
@@ -42,7 +42,8 @@ export default function RecordingSection({ state, batteryName, onChange }) {
           />
           {bmsState === 'connecting' && (
             <View style={styles.hint}>
-              <WarningLine
+              <IconNote
+                color="warning"
                 icon="link-variant-off"
                 text={t(`logger.recording.hints.${config.linkMode}`)}
               />

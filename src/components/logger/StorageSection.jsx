@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme/dimensions';
 import useFormatter from '../../hooks/useFormatter';
+import IconNote from '../common/IconNote';
 import ProgressTrack from '../common/ProgressTrack';
 import ThemedText from '../common/ThemedText';
 import TintedCard from '../common/TintedCard';
 import TitledSection from '../common/TitledSection';
-import WarningLine from './WarningLine';
 
 const BYTES_PER_KB = 1024;
 
@@ -37,7 +37,11 @@ export default function StorageSection({ status }) {
           ratio={usedKb / (usedKb + freeKb)}
         />
         {storage === 'internal' && (
-          <WarningLine icon="micro-sd" text={t('logger.storage.noCard')} />
+          <IconNote
+            color="warning"
+            icon="micro-sd"
+            text={t('logger.storage.noCard')}
+          />
         )}
       </TintedCard>
     </TitledSection>

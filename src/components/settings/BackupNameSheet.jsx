@@ -6,6 +6,7 @@ import {
   MAX_BACKUP_NAME_LENGTH,
 } from '../../config/settingsSchemas';
 import ActionButton from '../common/ActionButton';
+import CancelButton from '../common/CancelButton';
 import FormTextField from '../common/FormTextField';
 import NoticeBanner from '../common/NoticeBanner';
 import BottomSheet from '../layout/BottomSheet';
@@ -45,11 +46,7 @@ export default function BackupNameSheet({ onSave, onClose }) {
             isBusy={isSubmitting}
             onPress={handleSubmit(saveBackup)}
           />
-          <ActionButton
-            variant="text"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
+          <CancelButton onPress={onClose} />
         </>
       }
     >

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useChemistryChoice from '../../hooks/useChemistryChoice';
 import ActionButton from '../common/ActionButton';
+import CancelButton from '../common/CancelButton';
 import BottomSheet from '../layout/BottomSheet';
 import ChemistryOptions from './ChemistryOptions';
 
@@ -28,11 +29,7 @@ export default function ChemistrySheet({ deviceSettings, onClose }) {
             disabled={choice.value === null}
             onPress={confirmChemistry}
           />
-          <ActionButton
-            variant="text"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
+          <CancelButton onPress={onClose} />
         </>
       }
     >

@@ -4,6 +4,7 @@ import useChemistryChoice from '../../hooks/useChemistryChoice';
 import useWriteReview from '../../hooks/useWriteReview';
 import { getSerialSuffix } from '../../utils/deviceLabel';
 import ActionButton from '../common/ActionButton';
+import CancelButton from '../common/CancelButton';
 import BottomSheet from '../layout/BottomSheet';
 import ChemistryOptions from './ChemistryOptions';
 import WriteProgress from './WriteProgress';
@@ -87,11 +88,7 @@ export default function WriteSheet({ deviceSettings, request, onClose }) {
             disabled={!canWrite}
             onPress={confirmWrite}
           />
-          <ActionButton
-            variant="text"
-            label={t('common.cancel')}
-            onPress={closeSheet}
-          />
+          <CancelButton onPress={closeSheet} />
         </>
       ),
     };
