@@ -1,5 +1,10 @@
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import SkeletonBlocks from '../../components/common/SkeletonBlocks';
 import ConnectionNotices from '../../components/connection/ConnectionNotices';
@@ -7,6 +12,7 @@ import AlarmBanner from '../../components/dashboard/AlarmBanner';
 import CellStripTile from '../../components/dashboard/CellStripTile';
 import DashboardHero from '../../components/dashboard/DashboardHero';
 import DeviceSwitcherSheet from '../../components/dashboard/DeviceSwitcherSheet';
+import LiveCellOverview from '../../components/dashboard/LiveCellOverview';
 import NoValuesHint from '../../components/dashboard/NoValuesHint';
 import TileGrid from '../../components/dashboard/TileGrid';
 import FocusedStatusBar from '../../components/layout/FocusedStatusBar';
@@ -18,6 +24,8 @@ import useLiveValue from '../../hooks/useLiveValue';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import { getDeviceLabel } from '../../utils/deviceLabel';
 
+const MIN_TABLET_SIZE = 768;
+
 const selectViewState = ({ snapshot, status }) => ({
   hasSnapshot: snapshot !== null,
   isStale: status.isStale,
@@ -27,6 +35,8 @@ const selectViewState = ({ snapshot, status }) => ({
 export default function DashboardScreen({ navigation }) {
   const styles = useThemedStyles(createStyles);
   const { top, left, right } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
   const contentStyle = useContentStyle();
   const device = useActiveDevice();
   const { devices } = useDevices();
@@ -77,6 +87,9 @@ export default function DashboardScreen({ navigation }) {
                   isStale={isStale}
                   onPress={() => navigation.navigate('Cells')}
                 />
+                {isTablet && (
+                  <LiveCellOverview deviceId={device.id} isStale={isStale} />
+                )}
               </>
             )}
             {!hasSnapshot && isConnecting && (
