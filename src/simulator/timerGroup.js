@@ -8,6 +8,12 @@ export function createTimerGroup(clock) {
       callback();
     }, delayMs);
     timerIds.add(timerId);
+    return timerId;
+  }
+
+  function clearTimeout(timerId) {
+    timerIds.delete(timerId);
+    clock.clearTimeout(timerId);
   }
 
   /** The next call is scheduled first, so that `callback` can cancel it with `clearAll`. */
@@ -19,9 +25,8 @@ export function createTimerGroup(clock) {
   }
 
   function clearAll() {
-    timerIds.forEach(timerId => clock.clearTimeout(timerId));
-    timerIds.clear();
+    timerIds.forEach(clearTimeout);
   }
 
-  return { setTimeout, setInterval, clearAll };
+  return { setTimeout, clearTimeout, setInterval, clearAll };
 }
