@@ -155,7 +155,6 @@ export function createConnectionService({
     getSession,
     getStatus: id => connections.get(id)?.getStatus() ?? IDLE_STATUS,
     getSnapshot: id => connections.get(id)?.getSnapshot() ?? null,
-    getDeviceInfo: id => connections.get(id)?.getDeviceInfo() ?? null,
     getCounters: id => ({ ...getOrCreateConnection(id)?.counters }),
 
     /** Resolves when the link is released. */

@@ -45,7 +45,6 @@ export function createDeviceConnection({
   let session = null;
   let retrySchedule = null;
   let snapshot = null;
-  let deviceInfo = null;
   let consecutiveBadFrameCount = 0;
 
   /** Listeners can call back into this object, so a transition calls this last. */
@@ -141,8 +140,7 @@ export function createDeviceConnection({
         break;
       case 'deviceInfo':
         counters.frameCount++;
-        deviceInfo = event.deviceInfo;
-        emit('deviceInfo', deviceInfo);
+        emit('deviceInfo', event.deviceInfo);
         break;
       case 'settings':
         counters.frameCount++;
@@ -164,7 +162,6 @@ export function createDeviceConnection({
     counters,
     getStatus: () => status,
     getSnapshot: () => snapshot,
-    getDeviceInfo: () => deviceInfo,
     getSession: () => (status.state === 'connected' ? session : null),
 
     connect({ shouldPrompt }) {

@@ -57,7 +57,7 @@ describe.each(Object.keys(BMS_PRESETS))('a %s recording', protocol => {
         .getSession(app.deviceId)
         .readSettings();
       await app.clock.advanceTime(STARTUP_DURATION_MS + durationMs);
-      const { hwVersion, fwVersion } = app.connectionService.getDeviceInfo(
+      const { hwVersion, fwVersion } = app.deviceService.getDevice(
         app.deviceId,
       );
       const { snapshot, ...decoded } = decodeNotifications(
