@@ -1,5 +1,5 @@
 /** The statements change nothing once the device is deleted. */
-function createUpdateStatements(deviceKey, valuesByColumn) {
+function buildUpdateStatements(deviceKey, valuesByColumn) {
   const assignments = Object.keys(valuesByColumn).map(name => `${name} = ?`);
   return [
     [
@@ -16,7 +16,7 @@ function createUpdateStatements(deviceKey, valuesByColumn) {
 
 /** Returns the Statements that move the cursor, for the transaction of a batch. */
 export const createCursorStatements = (deviceKey, { logId, cursor }) =>
-  createUpdateStatements(deviceKey, { log_id: logId, cursor });
+  buildUpdateStatements(deviceKey, { log_id: logId, cursor });
 
 /** @returns {import('../types/loggerSync').StoredLoggerState} */
 const parseStateRow = row => ({
@@ -29,7 +29,7 @@ const parseStateRow = row => ({
 
 export function createLoggerRepository(database) {
   const updateState = (deviceKey, valuesByColumn) =>
-    database.executeBatch(createUpdateStatements(deviceKey, valuesByColumn));
+    database.executeBatch(buildUpdateStatements(deviceKey, valuesByColumn));
 
   return {
     /** Resolves with a Map of StoredLoggerState by device key. */
