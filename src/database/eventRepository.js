@@ -1,4 +1,4 @@
-const decodeSpan = row => ({
+const parseSpanRow = row => ({
   source: row.source,
   kind: row.kind,
   startTs: row.start_ts,
@@ -44,7 +44,7 @@ export function createEventRepository(database) {
         `SELECT * FROM event_span ${clauses}`,
         parameters,
       )
-    ).map(decodeSpan);
+    ).map(parseSpanRow);
 
   return {
     saveSpans: (deviceKey, spans) =>
