@@ -10,7 +10,7 @@ import { createTimerGroup } from '../../src/simulator/timerGroup';
 const MTU = 517;
 const RESPONSE_DELAY_MS = 150;
 const FRAME_PERIOD_MS = 500;
-const MAXIMUM_REPLAY_DURATION_MS = 10000;
+const MAX_REPLAY_DURATION_MS = 10000;
 
 /** Returns the notifications, in bursts that each end with a frame, and each type's last frame. */
 function splitCapture({ notifications }) {
@@ -40,7 +40,7 @@ export function createReplayPeripheral({ clock, bleId, name, capture }) {
   const { bursts, lastFrames } = splitCapture(capture);
   const burstPeriodMs = Math.min(
     FRAME_PERIOD_MS,
-    Math.floor(MAXIMUM_REPLAY_DURATION_MS / bursts.length),
+    Math.floor(MAX_REPLAY_DURATION_MS / bursts.length),
   );
   const deviceInfoFrame =
     lastFrames.get(FRAME_TYPES.deviceInfo) ??
