@@ -19,13 +19,13 @@ const VOLTAGE_DEBOUNCE_MS = 5000;
 const CLEARED_FLAG = { isSet: false, pendingSinceTs: null };
 
 /** Returns `flag` after one observation. `isSet` changes once the opposite has been observed for `debounceMs`. */
-function debounceFlag(flag, isObserved, { nowMs, debounceMs }) {
+function debounceFlag(flag, isObserved, { nowTs, debounceMs }) {
   if (isObserved === flag.isSet) {
     return { isSet: flag.isSet, pendingSinceTs: null };
   }
   // The phone's time can be set back.
-  const pendingSinceTs = Math.min(flag.pendingSinceTs ?? nowMs, nowMs);
-  return nowMs - pendingSinceTs >= debounceMs
+  const pendingSinceTs = Math.min(flag.pendingSinceTs ?? nowTs, nowTs);
+  return nowTs - pendingSinceTs >= debounceMs
     ? { isSet: isObserved, pendingSinceTs: null }
     : { isSet: flag.isSet, pendingSinceTs };
 }
@@ -65,12 +65,12 @@ export function createBankFindingsTracker() {
   let voltageFlag = CLEARED_FLAG;
   let underloadFlags = new Map();
 
-  function updateUnderloadFlags(snapshots, nowMs) {
+  function updateUnderloadFlags(snapshots, nowTs) {
     const packs = snapshots.filter(
       ({ currentA, capacityAh }) => currentA !== null && capacityAh > 0,
     );
     const bankTotals = computeBankTotals(packs);
-    const timing = { nowMs, debounceMs: UNDERLOAD_DEBOUNCE_MS };
+    const timing = { nowTs, debounceMs: UNDERLOAD_DEBOUNCE_MS };
     underloadFlags = new Map(
       packs.map(pack => {
         const flag = underloadFlags.get(pack.deviceId) ?? CLEARED_FLAG;
@@ -83,20 +83,20 @@ export function createBankFindingsTracker() {
   return {
     /**
      * @param {import('../types/battery').LiveSnapshot[]} snapshots One for each live pack.
-     * @param {number} nowMs
+     * @param {number} nowTs
      * @returns {import('../types/bank').BankFindings}
      */
-    updateFindings(snapshots, nowMs) {
+    updateFindings(snapshots, nowTs) {
       const isComparable = snapshots.length >= 2;
       voltageFlag = isComparable
         ? debounceFlag(voltageFlag, hasVoltageSpread(snapshots), {
-            nowMs,
+            nowTs,
             debounceMs: VOLTAGE_DEBOUNCE_MS,
           })
         : CLEARED_FLAG;
       // Packs that are not in parallel have no common load.
       const hasCommonLoad = isComparable && !voltageFlag.isSet;
-      updateUnderloadFlags(hasCommonLoad ? snapshots : [], nowMs);
+      updateUnderloadFlags(hasCommonLoad ? snapshots : [], nowTs);
       return {
         underloadedDeviceIds: [...underloadFlags.keys()].filter(
           deviceId => underloadFlags.get(deviceId).isSet,

@@ -110,8 +110,8 @@ function createTimeFormatter({ locale, t }) {
   const formatTimestamp = (timeMs, formatName) =>
     getDateFormat(formatName).format(timeMs);
 
-  function formatDay(timeMs, nowMs) {
-    const dayCount = differenceInCalendarDays(nowMs, timeMs);
+  function formatDay(timeMs, nowTs) {
+    const dayCount = differenceInCalendarDays(nowTs, timeMs);
     if (dayCount === 0) {
       return t('common.time.today');
     }
@@ -119,7 +119,7 @@ function createTimeFormatter({ locale, t }) {
       return t('common.time.yesterday');
     }
     const isSameYear =
-      new Date(timeMs).getFullYear() === new Date(nowMs).getFullYear();
+      new Date(timeMs).getFullYear() === new Date(nowTs).getFullYear();
     return formatTimestamp(timeMs, isSameYear ? 'dayWithWeekday' : 'date');
   }
 
@@ -143,8 +143,8 @@ function createTimeFormatter({ locale, t }) {
   }
 
   /** Formats the largest unit of the time since `timeMs`: `42 s ago`, `3 days ago`. */
-  function formatAge(timeMs, nowMs) {
-    const ageMs = Math.max(0, nowMs - timeMs);
+  function formatAge(timeMs, nowTs) {
+    const ageMs = Math.max(0, nowTs - timeMs);
     if (ageMs >= DAY_MS) {
       return t('common.time.daysAgo', { count: Math.floor(ageMs / DAY_MS) });
     }
@@ -157,8 +157,8 @@ function createTimeFormatter({ locale, t }) {
     formatDay,
     formatDuration,
     formatAge,
-    formatDayAndTime: (timeMs, nowMs) =>
-      `${formatDay(timeMs, nowMs)}, ${formatTimestamp(timeMs, 'time')}`,
+    formatDayAndTime: (timeMs, nowTs) =>
+      `${formatDay(timeMs, nowTs)}, ${formatTimestamp(timeMs, 'time')}`,
   };
 }
 

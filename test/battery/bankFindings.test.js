@@ -28,12 +28,12 @@ const createPacksWithCurrents = (...currentsA) =>
 /** Returns `observePacks(packs, frameCount)`, which returns the findings after the last frame. */
 function createObserver() {
   const tracker = createBankFindingsTracker();
-  let nowMs = 0;
+  let nowTs = 0;
   return function observePacks(packs, frameCount = MINUTE_FRAME_COUNT) {
     let findings;
     for (let index = 0; index < frameCount; index++) {
-      nowMs += FRAME_PERIOD_MS;
-      findings = tracker.updateFindings(packs, nowMs);
+      nowTs += FRAME_PERIOD_MS;
+      findings = tracker.updateFindings(packs, nowTs);
     }
     return findings;
   };

@@ -70,8 +70,8 @@ export function trackUnderloadedPack() {
     deviceId: `pack${index}`,
     currentA,
   }));
-  return [0, 10000, 30000].map(nowMs =>
-    tracker.updateFindings(snapshots, nowMs),
+  return [0, 10000, 30000].map(nowTs =>
+    tracker.updateFindings(snapshots, nowTs),
   );
 }
 

@@ -28,9 +28,9 @@ export default function PackRow({ pack, isUnderloaded, onPress }) {
   const { formatAge, formatQuantity } = useFormatter();
   const { label, snapshot, status } = pack;
   const isLive = isPackLive(pack);
-  const nowMs = useCurrentTime(status.isStale ? SECOND_MS : MINUTE_MS);
+  const nowTs = useCurrentTime(status.isStale ? SECOND_MS : MINUTE_MS);
   const { fillColor, getValueColor } = getLiveColors(!isLive);
-  const flags = listPackFlags(pack, { isUnderloaded, nowMs, formatAge, t });
+  const flags = listPackFlags(pack, { isUnderloaded, nowTs, formatAge, t });
   const quantities = Object.entries(QUANTITY_NAMES_BY_KEY)
     .filter(([key]) => snapshot !== null && snapshot[key] !== null)
     .map(([key, name]) => formatQuantity(name, snapshot[key]));

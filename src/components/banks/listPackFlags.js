@@ -14,13 +14,13 @@ const createExclusionFlag = text => ({
  */
 export function listPackFlags(
   { snapshot, status },
-  { isUnderloaded, nowMs, formatAge, t },
+  { isUnderloaded, nowTs, formatAge, t },
 ) {
   if (snapshot === null) {
     return [createExclusionFlag(t('banks.packs.noValues'))];
   }
   if (status.isStale) {
-    const age = formatAge(snapshot.ts, nowMs);
+    const age = formatAge(snapshot.ts, nowTs);
     return [createExclusionFlag(t('banks.packs.stale', { age }))];
   }
   return [

@@ -25,11 +25,11 @@ function getSummaryKeys({ state, nextRetryAt }) {
 export default function ConnectionSummary({ status, onConnect }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const nowMs = useCurrentTime(SECOND_MS);
+  const nowTs = useCurrentTime(SECOND_MS);
   const { textKey, actionKey } = getSummaryKeys(status);
   const retryDelayS = Math.max(
     1,
-    Math.ceil((status.nextRetryAt - nowMs) / SECOND_MS),
+    Math.ceil((status.nextRetryAt - nowTs) / SECOND_MS),
   );
   return (
     <HeroCard>

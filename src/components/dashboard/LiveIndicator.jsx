@@ -32,8 +32,8 @@ export default function LiveIndicator({ deviceId, indicatorStyle }) {
     selectIndicatorValues,
   );
   const isStale = staleSince !== null;
-  const nowMs = useCurrentTime(isStale ? SECOND_MS : MINUTE_MS);
-  const age = isStale ? formatAge(staleSince, nowMs) : null;
+  const nowTs = useCurrentTime(isStale ? SECOND_MS : MINUTE_MS);
+  const age = isStale ? formatAge(staleSince, nowTs) : null;
 
   if (balancerPackV !== undefined) {
     return (

@@ -8,7 +8,7 @@ import StateMessage from '../common/StateMessage';
 export default function NoValuesHint({ device, onOpenHistory }) {
   const { t } = useTranslation();
   const { formatAge } = useFormatter();
-  const nowMs = useCurrentTime(MINUTE_MS);
+  const nowTs = useCurrentTime(MINUTE_MS);
   return (
     <StateMessage
       icon="battery-unknown-bluetooth"
@@ -16,7 +16,7 @@ export default function NoValuesHint({ device, onOpenHistory }) {
         device.lastSeenAt === null
           ? t('dashboard.neverSeen')
           : t('dashboard.lastSeen', {
-              age: formatAge(device.lastSeenAt, nowMs),
+              age: formatAge(device.lastSeenAt, nowTs),
             })
       }
       message={t('connection.noValues.message')}

@@ -16,7 +16,7 @@ const LINK_STATES = ['connecting', 'connected', 'reconnecting'];
 export default function SavedDeviceSummary({ device, label, onPress }) {
   const { t } = useTranslation();
   const { formatAge, formatQuantity } = useFormatter();
-  const nowMs = useCurrentTime(MINUTE_MS);
+  const nowTs = useCurrentTime(MINUTE_MS);
   const { connectionState, isLive, socPct } = useDeviceSummary(device);
   const isLogger = device.kind === 'logger';
 
@@ -26,7 +26,7 @@ export default function SavedDeviceSummary({ device, label, onPress }) {
     }
     return device.lastSeenAt === null
       ? t('devices.saved.neverSeen')
-      : t('devices.saved.seen', { age: formatAge(device.lastSeenAt, nowMs) });
+      : t('devices.saved.seen', { age: formatAge(device.lastSeenAt, nowTs) });
   }
 
   const description = isLogger

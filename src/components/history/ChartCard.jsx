@@ -17,12 +17,12 @@ import ZoomBar from './ZoomBar';
 
 const SUMMARY_NAMES = ['min', 'mean', 'max'];
 
-function formatRange({ fromTs, toTs }, nowMs, { t, formatter }) {
+function formatRange({ fromTs, toTs }, nowTs, { t, formatter }) {
   return t('history.timeRange', {
-    from: formatter.formatDayAndTime(fromTs, nowMs),
+    from: formatter.formatDayAndTime(fromTs, nowTs),
     to: isSameDay(fromTs, toTs)
       ? formatter.formatTimestamp(toTs, 'time')
-      : formatter.formatDayAndTime(toTs, nowMs),
+      : formatter.formatDayAndTime(toTs, nowTs),
   });
 }
 

@@ -20,7 +20,7 @@ export default function CustomRangeFields({ range, onChange }) {
   const [openFieldName, setOpenFieldName] = useState(null);
   const [invalidRange, setInvalidRange] = useState(null);
   const shownRange = invalidRange ?? range;
-  const nowMs = clock.now();
+  const nowTs = clock.now();
 
   function confirmTime(ts) {
     const newRange = { ...shownRange, [openFieldName]: floorTs(ts, MINUTE_MS) };
@@ -39,7 +39,7 @@ export default function CustomRangeFields({ range, onChange }) {
           <ListRow
             key={name}
             label={t(`history.customRange.${name}`)}
-            value={formatDayAndTime(shownRange[name], nowMs)}
+            value={formatDayAndTime(shownRange[name], nowTs)}
             onPress={() => setOpenFieldName(name)}
           />
         ))}
@@ -49,8 +49,8 @@ export default function CustomRangeFields({ range, onChange }) {
       )}
       {openFieldName && (
         <DateTimePicker
-          value={Math.min(shownRange[openFieldName], nowMs)}
-          maximumValue={nowMs}
+          value={Math.min(shownRange[openFieldName], nowTs)}
+          maximumValue={nowTs}
           locale={locale}
           isDark={isDark}
           labels={{ confirm: t('common.done'), cancel: t('common.cancel') }}

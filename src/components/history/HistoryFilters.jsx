@@ -30,10 +30,10 @@ export default function HistoryFilters({
 
   /** A custom range starts as the range on screen. */
   function selectRange({ value }) {
-    const nowMs = clock.now();
+    const nowTs = clock.now();
     onChange({
       rangeKey: value,
-      customRange: visibleRange ?? { fromTs: nowMs - DAY_MS, toTs: nowMs },
+      customRange: visibleRange ?? { fromTs: nowTs - DAY_MS, toTs: nowTs },
     });
   }
 

@@ -24,7 +24,7 @@ function getHeadingKey({ operationType, linkState }, batteryName) {
 export default function SyncCard({ state, batteryName, onSync, onStop }) {
   const { t } = useTranslation();
   const { formatNumber, formatDayAndTime } = useFormatter();
-  const nowMs = useCurrentTime(MINUTE_MS);
+  const nowTs = useCurrentTime(MINUTE_MS);
   const { pendingCount, lastSyncTs } = state;
   const isSyncing = state.operationType === 'sync';
   const { receivedCount = 0, totalCount = pendingCount } = state.progress ?? {};
@@ -74,7 +74,7 @@ export default function SyncCard({ state, batteryName, onSync, onStop }) {
           {lastSyncTs === null
             ? t('logger.sync.never')
             : t('logger.sync.last', {
-                time: formatDayAndTime(lastSyncTs, nowMs),
+                time: formatDayAndTime(lastSyncTs, nowTs),
               })}
         </ThemedText>
         <ActionButton

@@ -5,7 +5,7 @@ import ConfirmationSheet from '../layout/ConfirmationSheet';
 import BackupRow from './BackupRow';
 import RecordList from './RecordList';
 
-export default function BackupList({ backups, nowMs, onOpen, onDelete }) {
+export default function BackupList({ backups, nowTs, onOpen, onDelete }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
   const [backupToDelete, setBackupToDelete] = useState(null);
@@ -22,7 +22,7 @@ export default function BackupList({ backups, nowMs, onOpen, onDelete }) {
         renderRecord={backup => (
           <BackupRow
             backup={backup}
-            timeText={formatDayAndTime(backup.createdAt, nowMs)}
+            timeText={formatDayAndTime(backup.createdAt, nowTs)}
             onOpen={() => onOpen(backup.id)}
             onDelete={() => setBackupToDelete(backup)}
           />
@@ -39,7 +39,7 @@ export default function BackupList({ backups, nowMs, onOpen, onDelete }) {
           title={t('settings.backups.deleteTitle')}
           message={t('settings.backups.deleteMessage', {
             name: backupToDelete.name ?? t('settings.backups.automatic'),
-            time: formatDayAndTime(backupToDelete.createdAt, nowMs),
+            time: formatDayAndTime(backupToDelete.createdAt, nowTs),
           })}
           confirmLabel={t('common.delete')}
           onConfirm={confirmDeletion}

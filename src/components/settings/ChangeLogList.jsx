@@ -4,7 +4,7 @@ import RowGroup from '../common/RowGroup';
 import ChangeRow from './ChangeRow';
 import RecordList from './RecordList';
 
-export default function ChangeLogList({ protocol, changeLog, nowMs }) {
+export default function ChangeLogList({ protocol, changeLog, nowTs }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
 
@@ -17,7 +17,7 @@ export default function ChangeLogList({ protocol, changeLog, nowMs }) {
             protocol={protocol}
             change={change}
             caption={t(`settings.changeLog.origins.${change.origin}`, {
-              time: formatDayAndTime(change.changedAt, nowMs),
+              time: formatDayAndTime(change.changedAt, nowTs),
             })}
           />
         </RowGroup>

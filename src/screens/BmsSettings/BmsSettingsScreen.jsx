@@ -16,7 +16,7 @@ export default function BmsSettingsScreen({ navigation, route }) {
   const { deviceId, mode } = route.params;
   const { t } = useTranslation();
   const { formatDayAndTime, tempUnit } = useFormatter();
-  const nowMs = useCurrentTime(MINUTE_MS);
+  const nowTs = useCurrentTime(MINUTE_MS);
   const deviceSettings = useDeviceSettings(deviceId);
   const { device, deviceLabel, settings, blockReason } = deviceSettings;
   const canEdit = !VIEW_ONLY_REASONS.includes(blockReason);
@@ -41,7 +41,7 @@ export default function BmsSettingsScreen({ navigation, route }) {
       {...header}
       subtitle={t('settings.subtitle', {
         name: deviceLabel,
-        time: formatDayAndTime(settings.readAt, nowMs),
+        time: formatDayAndTime(settings.readAt, nowTs),
       })}
       actions={
         <>

@@ -21,7 +21,7 @@ const SECTIONS = ['backups', 'changeLog', 'copy'];
 export default function SettingsBackupsScreen({ navigation, route }) {
   const { deviceId } = route.params;
   const { t } = useTranslation();
-  const nowMs = useCurrentTime(MINUTE_MS);
+  const nowTs = useCurrentTime(MINUTE_MS);
   const deviceSettings = useDeviceSettings(deviceId);
   // Also covers the restore and copy screens, which open above this one.
   useDirectLink(deviceId);
@@ -77,7 +77,7 @@ export default function SettingsBackupsScreen({ navigation, route }) {
       {section === 'backups' && (
         <BackupList
           backups={deviceSettings.backups}
-          nowMs={nowMs}
+          nowTs={nowTs}
           onOpen={backupId =>
             navigation.navigate('SettingsRestore', { deviceId, backupId })
           }
@@ -88,7 +88,7 @@ export default function SettingsBackupsScreen({ navigation, route }) {
         <ChangeLogList
           protocol={settings.protocol}
           changeLog={deviceSettings.changeLog}
-          nowMs={nowMs}
+          nowTs={nowTs}
         />
       )}
       {section === 'copy' && (

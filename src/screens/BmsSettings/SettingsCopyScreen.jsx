@@ -17,7 +17,7 @@ export default function SettingsCopyScreen({ navigation, route }) {
   const { deviceId, sourceDeviceId } = route.params;
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
-  const nowMs = useCurrentTime(MINUTE_MS);
+  const nowTs = useCurrentTime(MINUTE_MS);
   const target = useDeviceSettings(deviceId);
   const source = useDeviceSettings(sourceDeviceId);
   // Kept, so that a later unverified read cannot remove the screen of a running write.
@@ -66,7 +66,7 @@ export default function SettingsCopyScreen({ navigation, route }) {
     <SettingsTransfer
       {...header}
       subtitle={t('settings.transfer.copySubtitle', {
-        time: formatDayAndTime(verifiedSettings.readAt, nowMs),
+        time: formatDayAndTime(verifiedSettings.readAt, nowTs),
       })}
       origin="copy"
       sourceDeviceId={sourceDeviceId}

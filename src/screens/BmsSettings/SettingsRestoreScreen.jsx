@@ -10,7 +10,7 @@ export default function SettingsRestoreScreen({ navigation, route }) {
   const { deviceId, backupId } = route.params;
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
-  const nowMs = useCurrentTime(MINUTE_MS);
+  const nowTs = useCurrentTime(MINUTE_MS);
   const deviceSettings = useDeviceSettings(deviceId);
   const backup = deviceSettings.backups.find(({ id }) => id === backupId);
   const header = {
@@ -27,7 +27,7 @@ export default function SettingsRestoreScreen({ navigation, route }) {
       {...header}
       subtitle={t('settings.transfer.restoreSubtitle', {
         name: backup.name ?? t('settings.backups.automatic'),
-        time: formatDayAndTime(backup.createdAt, nowMs),
+        time: formatDayAndTime(backup.createdAt, nowTs),
       })}
       origin="restore"
       deviceSettings={deviceSettings}
