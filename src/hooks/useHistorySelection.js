@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 
+/** @type {import('../types/historyView').HistorySelection} */
 const DEFAULT_SELECTION = {
   source: 'all',
   metric: 'packV',

@@ -1,16 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/**
- * @typedef {object} Toast
- * @property {'success'|'error'|'info'} tone
- * @property {string} titleKey A translation key.
- * @property {string} [messageKey]
- * @property {object} [values] Interpolation values for both keys.
- */
-
 const toastSlice = createSlice({
   name: 'toast',
-  initialState: { current: null },
+  initialState: {
+    /** @type {import('../../types/toast').Toast|null} */
+    current: null,
+  },
   reducers: {
     showToast(state, action) {
       state.current = action.payload;
