@@ -18,12 +18,9 @@ function deriveColors(colors) {
   const { background, surface, surfaceVariant, onSurface, onHero } = colors;
   return {
     ...colors,
-    onBackground: onSurface,
     outline: colors.onSurfaceVariant,
     primaryContainer: surfaceVariant,
     onPrimaryContainer: colors.primary,
-    secondaryContainer: surfaceVariant,
-    onSecondaryContainer: colors.primary,
     onError: background,
     errorContainer: mixColors(background, colors.error, 0.1),
     warningContainer: mixColors(background, colors.gaugeWarning, 0.13),
