@@ -9,8 +9,7 @@ const overrideVoltage = ({ faults }) =>
   faults.overrideReading({ packV: 53.25 });
 
 async function choosePolish(app) {
-  await app.openTab('More');
-  await app.press(/^App settings/);
+  await app.openFromMore(/^App settings/);
   await app.press(/^Language/);
   await app.press('Polski', 'radio');
 }

@@ -5,11 +5,6 @@ import { createRecords } from '../support/eventFixture';
 import { createPoints } from '../support/historyFixture';
 import { renderApp, renderConnectedApp } from '../support/renderApp';
 
-async function openFromMore(app, name) {
-  await app.openTab('More');
-  await app.press(name);
-}
-
 /** Makes every query that contains `fragment` fail, until the returned spy is restored. */
 function failReads({ platformAdapters: { database } }, fragment) {
   const executeSql = database.executeSql;
@@ -25,7 +20,7 @@ function failReads({ platformAdapters: { database } }, fragment) {
 describe('Events', () => {
   test('an alarm appears while the screen is open', async () => {
     const app = await renderConnectedApp();
-    await openFromMore(app, /^Events/);
+    await app.openFromMore(/^Events/);
     expect(screen.getByText('No events recorded')).toBeOnTheScreen();
 
     app.faults.overrideReading({
@@ -49,7 +44,7 @@ describe('Events', () => {
           createRecords(clock.now() - DAY_MS, '.AA.'),
         ),
     });
-    await openFromMore(app, /^Events/);
+    await app.openFromMore(/^Events/);
 
     await app.press(/^A cell’s voltage is too high/);
 
@@ -59,7 +54,7 @@ describe('Events', () => {
   test('a failed load can be retried', async () => {
     const app = await renderConnectedApp();
     const spy = failReads(app, 'event_span');
-    await openFromMore(app, /^Events/);
+    await app.openFromMore(/^Events/);
     spy.mockRestore();
 
     await app.press('Try again');
@@ -69,7 +64,7 @@ describe('Events', () => {
 });
 
 describe('Battery health', () => {
-  const openHealth = app => openFromMore(app, /^Battery health/);
+  const openHealth = app => app.openFromMore(/^Battery health/);
 
   test('says what is needed before there is history', async () => {
     await openHealth(await renderConnectedApp());

@@ -36,8 +36,7 @@ test('Advanced shows no temperature in °C', async () => {
 });
 
 test('an event gives its reading in °F', async () => {
-  await app.openTab('More');
-  await app.press(/^Events/);
+  await app.openFromMore(/^Events/);
 
   expect(screen.getByText(/23.0.°F/)).toBeOnTheScreen();
 });

@@ -9,8 +9,7 @@ import {
 import { renderApp, renderConnectedApp } from '../support/renderApp';
 
 async function chooseTheme(app, label) {
-  await app.openTab('More');
-  await app.press(/^App settings/);
+  await app.openFromMore(/^App settings/);
   await app.press(label, 'radio');
 }
 

@@ -12,8 +12,7 @@ export async function openBanks({ devices = BANK_PACKS, hasBank = true } = {}) {
       }
     },
   });
-  await app.openTab('More');
-  await app.press(/^Banks/);
+  await app.openFromMore(/^Banks/);
   return app;
 }
 

@@ -4,10 +4,7 @@ const DISCOVERY_DURATION_MS = 2000;
 /** Long enough for a simulated BMS to send its device info and first reading. */
 export const IDENTIFICATION_DURATION_MS = 3000;
 
-export async function openDevicesScreen(app) {
-  await app.openTab('More');
-  await app.press(/^Devices/);
-}
+export const openDevicesScreen = app => app.openFromMore(/^Devices/);
 
 export async function scanForDevices(app) {
   await app.press(/^Scan/);

@@ -8,8 +8,7 @@ export const SYNC_DURATION_MS = 15000;
 export const HANDOVER_DURATION_MS = 15000;
 
 export async function openLoggerScreen(app) {
-  await app.openTab('More');
-  await app.press(/^Logger/);
+  await app.openFromMore(/^Logger/);
   await app.advanceTime(1000);
 }
 

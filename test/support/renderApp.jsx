@@ -48,6 +48,11 @@ export async function renderApp({ seed, prepare, ...phoneOptions } = {}) {
     press,
     openTab: name => press(name, 'tab'),
 
+    async openFromMore(name) {
+      await press('More', 'tab');
+      await press(name);
+    },
+
     async enterText(label, text) {
       fireEvent.changeText(screen.getByLabelText(label), text);
       await advanceTime();

@@ -115,8 +115,7 @@ test('no bank is selected after a launch', async () => {
   const app = await openConnectedBank();
   await app.relaunch();
   await app.advanceTime(CONNECTION_DURATION_MS);
-  await app.openTab('More');
-  await app.press(/^Banks/);
+  await app.openFromMore(/^Banks/);
   expect(
     screen.getByRole('button', { name: 'Connect to House' }),
   ).toBeOnTheScreen();

@@ -9,8 +9,7 @@ const SHARE_LABEL = 'Share a diagnostic recording';
 
 async function openDiagnostics(options) {
   const app = await renderConnectedApp(options);
-  await app.openTab('More');
-  await app.press(/^Connection diagnostics/);
+  await app.openFromMore(/^Connection diagnostics/);
   return app;
 }
 

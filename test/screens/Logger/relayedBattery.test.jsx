@@ -56,8 +56,7 @@ async function openCopy(app, sourceName) {
 }
 
 async function selectBattery(app, name) {
-  await app.openTab('More');
-  await app.press(/^Devices/);
+  await app.openFromMore(/^Devices/);
   await pressAndWait(app, new RegExp(`^${name}`));
 }
 
