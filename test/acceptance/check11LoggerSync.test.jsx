@@ -9,32 +9,31 @@ import {
   renderLoggerApp,
   SYNC_DURATION_MS,
 } from '../support/loggerApp';
+import { expectOnScreen } from '../support/monitoringQueries';
 import { renderApp, renderConnectedApp } from '../support/renderApp';
 
 const history = { recordCount: 20 };
-
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 
 describe('sync', () => {
   test('the first sync imports 2,000 records and the second imports 0', async () => {
     const app = await renderLoggerApp();
 
     await app.syncNow();
-    expectText('2,000 records imported');
+    expectOnScreen('2,000 records imported');
 
     await app.syncNow();
-    expectText('0 records imported');
+    expectOnScreen('0 records imported');
   });
 
   test('Stop ends a sync that shows its progress', async () => {
     const app = await renderLoggerApp({ history: { recordCount: 600 } });
     await app.press('Sync now');
     await app.advanceTime(300);
-    expectText(/^\d+\sof 600 records$/);
+    expectOnScreen(/^\d+\sof 600 records$/);
 
     await app.press('Stop');
 
-    expectText(/^Sync stopped/);
+    expectOnScreen(/^Sync stopped/);
   });
 
   test('the summary names overwritten, estimated and expired records', async () => {
@@ -50,9 +49,9 @@ describe('sync', () => {
 
     await app.syncNow();
 
-    expectText(/^\d+ records were overwritten before they were synced/);
-    expectText(/^The times of 5 records are estimated/);
-    expectText(/^\d+ records are older than you keep history for/);
+    expectOnScreen(/^\d+ records were overwritten before they were synced/);
+    expectOnScreen(/^The times of 5 records are estimated/);
+    expectOnScreen(/^\d+ records are older than you keep history for/);
   });
 
   test('an unknown battery is assigned by asking', async () => {
@@ -65,7 +64,7 @@ describe('sync', () => {
     await app.press(/^House/, 'radio');
     await app.advanceTime(1000);
 
-    expectText('20 records imported');
+    expectOnScreen('20 records imported');
   });
 
   test('a battery with another serial number is marked in that question', async () => {
@@ -76,7 +75,7 @@ describe('sync', () => {
 
     await app.syncNow();
 
-    expectText(/its serial number differs$/);
+    expectOnScreen(/its serial number differs$/);
   });
 
   test('skipped records are offered by “Sync all records again”', async () => {
@@ -91,7 +90,7 @@ describe('sync', () => {
     await app.advanceTime(1000);
     await app.press(/^House/, 'radio');
 
-    expectText('20 records imported');
+    expectOnScreen('20 records imported');
   });
 
   test('“View history” opens the period of the synced records', async () => {
@@ -115,7 +114,7 @@ describe('sync', () => {
     await app.press('Sync now');
     await app.advanceTime(SYNC_DURATION_MS);
 
-    expectText('2,000 records imported');
+    expectOnScreen('2,000 records imported');
     expect(app.environment.getUsage().promptCount).toBe(0);
   });
 });
@@ -136,13 +135,13 @@ describe('the Logger screen', () => {
     app.logger.setCardInserted(false);
     await app.advanceTime(4000);
 
-    expectText('microSD not detected, using internal storage');
+    expectOnScreen('microSD not detected, using internal storage');
   });
 
   test('reconnects an unreachable logger on request', async () => {
     const app = await renderLoggerApp({ history });
     await app.perform(() => app.faults.dropLink(LOGGER_BLE_ID));
-    expectText('Can’t reach the logger');
+    expectOnScreen('Can’t reach the logger');
 
     await app.press('Try again');
     await app.advanceTime(1000);
@@ -155,7 +154,7 @@ describe('the Logger screen', () => {
     await app.press(/^Record every/);
     await app.press('10 s', 'radio');
     await app.advanceTime(1000);
-    expectText('Press BOOT on the logger');
+    expectOnScreen('Press BOOT on the logger');
 
     app.logger.pressButton();
     await app.advanceTime(3000);
@@ -173,19 +172,19 @@ describe('the Logger screen', () => {
     await app.press('10 s', 'radio');
     await app.advanceTime(1000);
 
-    expectText('The logger didn’t confirm the change');
+    expectOnScreen('The logger didn’t confirm the change');
   });
 
   test('warns about unsynced records before it erases them', async () => {
     const app = await renderLoggerApp({ history });
     app.logger.pressButton();
     await app.press('Erase the logger’s records');
-    expectText('20 records aren’t synced yet and will be lost.');
+    expectOnScreen('20 records aren’t synced yet and will be lost.');
 
     await app.press('Erase');
     await app.advanceTime(1000);
 
-    expectText('0 new records');
+    expectOnScreen('0 new records');
   });
 
   test('sets up a new logger', async () => {
@@ -196,6 +195,6 @@ describe('the Logger screen', () => {
     await app.press(/^BLE/, 'radio');
     await app.advanceTime(HANDOVER_DURATION_MS);
 
-    expectText('Recording now');
+    expectOnScreen('Recording now');
   });
 });

@@ -11,6 +11,7 @@ import {
   buildUartResponse,
   HEALTHY_CELL_V,
 } from '../protocol/jk/frameBuilders';
+import { convertToHex } from '../support/convertToHex';
 
 let directory;
 
@@ -116,7 +117,7 @@ describe('decodeNotifications', () => {
 });
 
 test('decode reports a bad file and still prints the next one', () => {
-  const hex = Buffer.from(buildCellFrame('JK02_32S')).toString('hex');
+  const hex = convertToHex(buildCellFrame('JK02_32S'));
 
   const { status, stdout, stderr } = runScript(
     'scripts/decode.js',

@@ -15,7 +15,7 @@ const secondFrame = buildCellFrame('JK02_32S', { socPct: 42 });
 const firstEvent = { type: 'frame', frame: firstFrame };
 const secondEvent = { type: 'frame', frame: secondFrame };
 
-function assemble(chunks) {
+function assembleChunks(chunks) {
   return collectEvents(createFrameAssembler(), chunks);
 }
 
@@ -31,10 +31,9 @@ function buildValidSplice(lostByteCount, followingBytes) {
 test.each([1, 3, 20, 128, 150, 384, 600])(
   'reassembles frames from %i-byte chunks',
   size => {
-    expect(assemble(splitBytes([firstFrame, secondFrame], size))).toEqual([
-      firstEvent,
-      secondEvent,
-    ]);
+    expect(assembleChunks(splitBytes([firstFrame, secondFrame], size))).toEqual(
+      [firstEvent, secondEvent],
+    );
   },
 );
 
@@ -44,16 +43,18 @@ test('skips AT lines without counting a bad frame', () => {
     128,
   );
 
-  expect(assemble(chunks)).toEqual([firstEvent, secondEvent]);
+  expect(assembleChunks(chunks)).toEqual([firstEvent, secondEvent]);
 });
 
 test('skips the tail of a frame from before the connection', () => {
-  expect(assemble([firstFrame.slice(200), secondFrame])).toEqual([secondEvent]);
+  expect(assembleChunks([firstFrame.slice(200), secondFrame])).toEqual([
+    secondEvent,
+  ]);
 });
 
 test('separates a frame and an acknowledgement in one notification', () => {
   expect(
-    assemble(splitBytes([firstFrame, buildAcknowledgement(2)], 320)),
+    assembleChunks(splitBytes([firstFrame, buildAcknowledgement(2)], 320)),
   ).toEqual([firstEvent, { type: 'acknowledgement', status: 2 }]);
 });
 
@@ -61,21 +62,21 @@ test('ignores an acknowledgement with a wrong checksum', () => {
   const acknowledgement = buildAcknowledgement(1);
   acknowledgement[19] += 1;
 
-  expect(assemble([acknowledgement, firstFrame])).toEqual([firstEvent]);
+  expect(assembleChunks([acknowledgement, firstFrame])).toEqual([firstEvent]);
 });
 
 test('ignores an echoed command', () => {
   const command = buildAcknowledgement(1);
   command[4] = 0x96;
 
-  expect(assemble([writeChecksum(command)])).toEqual([]);
+  expect(assembleChunks([writeChecksum(command)])).toEqual([]);
 });
 
 test('drops a frame with a wrong checksum and continues', () => {
   const corruptFrame = firstFrame.slice();
   corruptFrame[100] += 1;
 
-  expect(assemble([corruptFrame, secondFrame])).toEqual([
+  expect(assembleChunks([corruptFrame, secondFrame])).toEqual([
     BAD_FRAME,
     secondEvent,
   ]);
@@ -86,15 +87,14 @@ test.each([2, 3, 4, 20, 128])(
   lostByteCount => {
     const chunks = splitBytes(buildValidSplice(lostByteCount, secondFrame), 20);
 
-    expect(assemble(chunks)).toEqual([BAD_FRAME, secondEvent]);
+    expect(assembleChunks(chunks)).toEqual([BAD_FRAME, secondEvent]);
   },
 );
 
 test('drops a frame whose lost bytes were replaced by an acknowledgement', () => {
-  expect(assemble(buildValidSplice(20, buildAcknowledgement(1)))).toEqual([
-    BAD_FRAME,
-    { type: 'acknowledgement', status: 1 },
-  ]);
+  expect(assembleChunks(buildValidSplice(20, buildAcknowledgement(1)))).toEqual(
+    [BAD_FRAME, { type: 'acknowledgement', status: 1 }],
+  );
 });
 
 test.each([0x55, 0xaa])(
@@ -105,7 +105,7 @@ test.each([0x55, 0xaa])(
     });
 
     expect(frame[299]).toBe(checksum);
-    expect(assemble([frame])).toEqual([{ type: 'frame', frame }]);
+    expect(assembleChunks([frame])).toEqual([{ type: 'frame', frame }]);
   },
 );
 

@@ -25,7 +25,7 @@ const TAGGED_VALUES = [
 ];
 const response = buildUartResponse(TAGGED_VALUES.flat());
 
-function decode(chunks) {
+function decodeChunks(chunks) {
   return collectEvents(createUartDecoder(), chunks);
 }
 
@@ -33,11 +33,11 @@ function decodeWithValue(replacement) {
   const payload = TAGGED_VALUES.flatMap(value =>
     value[0] === replacement[0] ? replacement : value,
   );
-  return decode([buildUartResponse(payload)])[0].reading;
+  return decodeChunks([buildUartResponse(payload)])[0].reading;
 }
 
 test('decodes each field, with null for what the port lacks', () => {
-  expect(decode([response])[0].reading).toEqual({
+  expect(decodeChunks([response])[0].reading).toEqual({
     packV: 6.5,
     currentA: 2,
     powerW: 13,
@@ -89,7 +89,9 @@ test.each([
 test('keeps the values that precede an undocumented tag', () => {
   const payload = [...TAGGED_VALUES.flat(), 0xc7, 0x85, 1];
 
-  expect(decode([buildUartResponse(payload)])).toEqual(decode([response]));
+  expect(decodeChunks([buildUartResponse(payload)])).toEqual(
+    decodeChunks([response]),
+  );
 });
 
 test.each([1, 16, 500])(
@@ -100,7 +102,7 @@ test.each([1, 16, 500])(
       size,
     );
 
-    expect(getEventTypes(decode(chunks))).toEqual(['reading', 'reading']);
+    expect(getEventTypes(decodeChunks(chunks))).toEqual(['reading', 'reading']);
   },
 );
 
@@ -108,19 +110,18 @@ test('drops a response with a wrong checksum and continues', () => {
   const corruptResponse = response.slice();
   corruptResponse[15] += 1;
 
-  expect(getEventTypes(decode([corruptResponse, response]))).toEqual([
+  expect(getEventTypes(decodeChunks([corruptResponse, response]))).toEqual([
     'badFrame',
     'reading',
   ]);
 });
 
 test('recovers the response that follows a truncated one', () => {
-  expect(getEventTypes(decode([response.slice(0, 30), response]))).toEqual([
-    'badFrame',
-    'reading',
-  ]);
+  expect(
+    getEventTypes(decodeChunks([response.slice(0, 30), response])),
+  ).toEqual(['badFrame', 'reading']);
 });
 
 test('treats an echoed poll request as a valid frame without a reading', () => {
-  expect(decode([UART_POLL_REQUEST])).toEqual([]);
+  expect(decodeChunks([UART_POLL_REQUEST])).toEqual([]);
 });

@@ -10,6 +10,7 @@ import {
   decodeRecords,
   encodeRecord,
 } from '../../../src/protocol/logger/record';
+import { convertToHex } from '../../support/convertToHex';
 
 const createScaledArbitrary = (min, max, scale) =>
   fc.integer({ min, max }).map(raw => raw / scale);
@@ -42,7 +43,7 @@ test('the CRC of "123456789" is the standard check value', () => {
 });
 
 test('a record has the documented layout', () => {
-  expect(Buffer.from(encodeRecord(BALANCER_RECORD)).toString('hex')).toBe(
+  expect(convertToHex(encodeRecord(BALANCER_RECORD))).toBe(
     [
       '22',
       '05',

@@ -7,14 +7,13 @@ import {
 import { BLE_IDS } from '../../../dev/devices/presets';
 import { openAddForm, submitDeviceName } from '../../support/deviceActions';
 import { HANDOVER_DURATION_MS, renderLoggerApp } from '../../support/loggerApp';
+import { expectOnScreen } from '../../support/monitoringQueries';
 import { renderApp } from '../../support/renderApp';
 import { SINGLE_WRITE_DURATION_MS } from '../../support/settingsApp';
 
 const history = { recordCount: 20 };
 const WRITABLE = { readOnly: false, chemistry: 'lifepo4' };
 const BOAT = { ...WRITABLE, name: 'Boat', protocol: 'JK02_24S' };
-
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 
 async function pressAndWait(app, name, durationMs = HANDOVER_DURATION_MS) {
   await app.press(name);
@@ -64,10 +63,10 @@ test('settings are edited over a direct link, which is handed back', async () =>
   const app = await renderRelayedApp();
 
   await writeBalanceStart(app);
-  expectText('Setting saved');
+  expectOnScreen('Setting saved');
 
   await pressAndWait(app, 'Back');
-  expectText(/^The logger is connected to this BMS/);
+  expectOnScreen(/^The logger is connected to this BMS/);
 });
 
 test('a backup is restored', async () => {
@@ -116,7 +115,7 @@ test('the battery can be connected directly when the logger is off', async () =>
 
   await pressAndWait(app, 'Connect directly');
 
-  expectText('Connected');
+  expectOnScreen('Connected');
 });
 
 test('“Add a battery” frees the BMS for a phone that has only saved the logger', async () => {
@@ -133,5 +132,5 @@ test('“Add a battery” frees the BMS for a phone that has only saved the logg
   await submitDeviceName(app, 'House');
   await app.advanceTime(HANDOVER_DURATION_MS);
 
-  expectText('16 cells');
+  expectOnScreen('16 cells');
 });
