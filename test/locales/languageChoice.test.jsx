@@ -46,7 +46,7 @@ test('a chosen language reaches the texts and numbers of a screen that was open 
   expect(screen.getByLabelText('Napięcie, 53,25 V')).toBeOnTheScreen();
 });
 
-test('a chosen language survives a restart', async () => {
+test('a chosen language persists across a restart', async () => {
   const app = await renderConnectedApp({ prepare: overrideVoltage });
 
   await choosePolish(app);

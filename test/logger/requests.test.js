@@ -25,7 +25,7 @@ describe('the setup window', () => {
     },
   );
 
-  test('opens with the button, and the configuration survives a restart', async () => {
+  test('opens with the button, and the configuration persists across a restart', async () => {
     const { logger, connectPhone } = createHarness();
 
     logger.pressButton();

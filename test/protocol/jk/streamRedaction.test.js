@@ -150,7 +150,7 @@ test('the input is not modified', () => {
   expect(frame).toEqual(buildDeviceInfoFrame());
 });
 
-test('no secret survives any chunking, loss, corruption or truncation', () => {
+test('no secret remains after any chunking, loss, corruption or truncation', () => {
   fc.assert(
     fc.property(damagedNotificationsArbitrary, notifications => {
       expect(findSecretFragments(redactNotifications(notifications))).toEqual(

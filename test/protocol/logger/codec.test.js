@@ -66,7 +66,7 @@ test('the values that a balancer does not supply stay null', () => {
   expect(decodeRecord(encodeRecord(BALANCER_RECORD))).toEqual(BALANCER_RECORD);
 });
 
-test('any record survives encoding', () => {
+test('any record decodes to what was encoded', () => {
   const fieldsArbitrary = fc.record({
     sequence: fc.integer({ min: 1, max: 2 ** 32 - 1 }),
     ts: fc.integer({ min: 0, max: 2 ** 32 - 1 }).map(seconds => seconds * 1000),

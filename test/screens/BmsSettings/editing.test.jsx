@@ -59,7 +59,7 @@ test('in °F only the edited temperature is written, in °C', async () => {
   expect(getInputText('Too cold to discharge')).toBe('\u22124.0');
 });
 
-test('edits survive a lost link, and Save returns with the link', async () => {
+test('edits remain after a link loss, and Save returns with the link', async () => {
   const app = await openSettingsEditor();
   await app.enterText('Power-off voltage', '2.4');
 
