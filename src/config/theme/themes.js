@@ -15,7 +15,7 @@ const setAlpha = (color, alpha) => Color(color).alpha(alpha).rgb().string();
 const removeSaturation = color => Color(color).grayscale().hex();
 
 function deriveColors(colors) {
-  const { background, surface, surfaceVariant, onSurface, onHero } = colors;
+  const { background, surface, surfaceVariant, onHero } = colors;
   return {
     ...colors,
     outline: colors.onSurfaceVariant,
