@@ -97,7 +97,7 @@
 /**
  * @typedef {object} History
  * @property {HistoryExtent|null} extent Of the source, whatever the range.
- * @property {{metrics: HistoryMetric[], cellCount: number, tempCount: number}} availableSeries
+ * @property {{metrics: HistoryMetric[], cellCount: number}} availableSeries
  *   What the range or the newest data holds.
  * @property {Chart} chart
  * @property {HistoryStatistics} statistics

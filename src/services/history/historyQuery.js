@@ -7,15 +7,10 @@ const listMetrics = seriesList => [
   ...new Set(seriesList.map(({ metric }) => metric)),
 ];
 
-function describeSeries(seriesList) {
-  const countSeries = name =>
-    seriesList.filter(({ metric }) => metric === name).length;
-  return {
-    metrics: listMetrics(seriesList),
-    cellCount: countSeries('cellV'),
-    tempCount: countSeries('tempsC'),
-  };
-}
+const describeSeries = seriesList => ({
+  metrics: listMetrics(seriesList),
+  cellCount: seriesList.filter(({ metric }) => metric === 'cellV').length,
+});
 
 const convertToSession = ({ openUntilTs, ...session }, nowTs) => ({
   ...session,

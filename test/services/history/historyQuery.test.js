@@ -20,7 +20,7 @@ beforeEach(async () => {
 test('a device without points has an empty history', async () => {
   expect(await history.loadHistory()).toMatchObject({
     extent: null,
-    availableSeries: { metrics: [], cellCount: 0, tempCount: 0 },
+    availableSeries: { metrics: [], cellCount: 0 },
     chart: { timestamps: [], series: [] },
     statistics: { pointCount: 0, chargedWh: 0, selection: null },
     sessions: [],
@@ -32,7 +32,7 @@ test('the extent and the series are known for an empty range', async () => {
 
   expect(await history.loadHistory({ toTs: START_TS - DAY_MS })).toMatchObject({
     extent: { firstTs: START_TS, lastTs: START_TS + 2 * MINUTE_MS },
-    availableSeries: { cellCount: 4, tempCount: 2 },
+    availableSeries: { cellCount: 4 },
   });
 });
 
