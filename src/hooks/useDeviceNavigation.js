@@ -33,7 +33,8 @@ export default function useDeviceNavigation() {
     openDevice({ id, kind }) {
       dispatch(stopScan());
       if (kind === 'logger') {
-        navigation.navigate('Logger', { deviceId: id });
+        // The Logger screen also leads here, and `pop` returns to it instead of stacking a second one.
+        navigation.navigate('Logger', { deviceId: id }, { pop: true });
       } else {
         openBattery(id);
       }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { LOGGER_BLE_ID } from '../../dev/devices/devLogger';
+import { addDevLogger, LOGGER_BLE_ID } from '../../dev/devices/devLogger';
 import { createSimulatedFlash } from '../../src/simulator/simulatedStorage';
 import { DAY_MS } from '../../src/utils/timing';
+import { openAddForm, submitDeviceName } from '../support/deviceActions';
 import { getChart } from '../support/historyScreen';
 import {
   HANDOVER_DURATION_MS,
@@ -127,6 +128,19 @@ describe('the Logger screen', () => {
     await app.press('Find a logger');
 
     expect(screen.getByRole('button', { name: /^Scan/ })).toBeOnTheScreen();
+  });
+
+  test('returns from Devices with the logger that was saved there', async () => {
+    const app = await renderConnectedApp();
+    addDevLogger(app.environment, { clock: app.clock, history });
+    await openLoggerScreen(app);
+    await app.press('Find a logger');
+    await openAddForm(app, /^Cellvane Logger/);
+    await submitDeviceName(app, 'Cellar');
+
+    await app.press('Back');
+
+    expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
   });
 
   test('says when the microSD card is removed', async () => {

@@ -59,8 +59,10 @@ export default function DevicesScreen() {
     }
   }
 
-  function handleDeviceSaved({ kind }) {
-    if (kind === 'bms') {
+  function handleDeviceSaved(device) {
+    if (device.kind === 'logger') {
+      openDevice(device);
+    } else {
       openDashboard();
     }
   }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { addDevLogger } from '../../../dev/devices/devLogger';
 import { BLE_IDS } from '../../../dev/devices/presets';
 import { createDeviceRepository } from '../../../src/database/deviceRepository';
-import { LOGGER_SERVICE_UUID } from '../../../src/protocol/logger/gatt';
 import {
   IDENTIFICATION_DURATION_MS,
   openAddForm,
@@ -114,22 +114,21 @@ test('cancelling while connecting sends nothing to the BMS', async () => {
   expect(app.environment.getCommands(BLE_IDS.JK02_32S)).toEqual([]);
 });
 
-test('a logger is saved without a protocol and is listed', async () => {
-  app.environment.addPeripheral({
-    advertisement: {
-      bleId: 'L',
-      name: 'Shed',
-      rssi: -70,
-      serviceUuids: [LOGGER_SERVICE_UUID],
-      manufacturerData: null,
-    },
+describe('saving a logger', () => {
+  beforeEach(async () => {
+    addDevLogger(app.environment, { clock: app.clock, history: null });
+    await openAddForm(app, /^Cellvane Logger/);
+    await submitDeviceName(app, 'Cellar');
+    await app.advanceTime(1000);
   });
-  await openAddForm(app, /^Shed/);
-  await submitDeviceName(app, 'Cellar');
-  expect(await listStoredDevices()).toMatchObject([
-    { kind: 'logger', protocol: 'none' },
-  ]);
-  expect(
-    screen.getByRole('button', { name: 'Cellar, Logger' }),
-  ).toBeOnTheScreen();
+
+  test('stores it without a protocol', async () => {
+    expect(await listStoredDevices()).toMatchObject([
+      { kind: 'logger', protocol: 'none' },
+    ]);
+  });
+
+  test('opens its screen', () => {
+    expect(screen.getByRole('button', { name: 'Sync now' })).toBeOnTheScreen();
+  });
 });
