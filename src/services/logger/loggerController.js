@@ -120,10 +120,14 @@ export function createLoggerController(
   const subscriptions = [
     link.on('status', store.setStatus),
     link.on('connecting', () => updateState({ linkState: 'connecting' })),
-    link.on('connected', () =>
-      updateState({ linkState: 'connected', linkErrorCode: null }),
-    ),
+    link.on('connected', () => {
+      store.saveLastSeen();
+      updateState({ linkState: 'connected', linkErrorCode: null });
+    }),
     link.on('closed', error => {
+      if (state.linkState === 'connected') {
+        store.saveLastSeen();
+      }
       const linkErrorCode = error.code === 'cancelled' ? null : error.code;
       const linkState = linkErrorCode === null ? 'idle' : 'offline';
       updateState({ linkState, linkErrorCode });

@@ -61,6 +61,16 @@ export function createLoggerStore(
       updateState({ batteryIdsByTarget });
     },
 
+    /** A failure must not stop a sync, and the next link saves the time again. */
+    saveLastSeen() {
+      // The demo logger shares the Device of the demo battery.
+      if (device.kind === 'logger') {
+        deviceService
+          .updateDevice(device.id, { lastSeenAt: clock.now() })
+          .catch(() => {});
+      }
+    },
+
     setStatus(status) {
       if (JSON.stringify(status) !== JSON.stringify(state.status)) {
         // The stored status is a cache that each connection refreshes.

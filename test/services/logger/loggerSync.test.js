@@ -21,6 +21,18 @@ async function syncWithAnswer(fixture, type, answer) {
   return fixture.getState().summary;
 }
 
+it('saves when the logger was last connected', async () => {
+  const fixture = await createFixture(10);
+  await fixture.clock.advanceTime(MINUTE_MS);
+  const closedAt = fixture.clock.now();
+
+  fixture.environment.faults.dropLink(LOGGER_BLE_ID);
+  await fixture.clock.advanceTime(MINUTE_MS);
+
+  const { lastSeenAt } = fixture.deviceService.getDevice(fixture.loggerId);
+  expect(lastSeenAt).toBe(closedAt);
+});
+
 describe('sync', () => {
   it('continues from the stored cursor after a relaunch', async () => {
     const fixture = await createFixture(30);
