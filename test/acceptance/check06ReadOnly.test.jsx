@@ -34,6 +34,7 @@ test('a lost link disables "Edit settings"', async () => {
   await app.perform(() => app.faults.setInRange(false));
 
   expect(getEditButton()).toBeDisabled();
+  expect(screen.getByText(/^The battery is not connected/)).toBeOnTheScreen();
 });
 
 test('demo mode disables "Edit settings"', async () => {
@@ -43,4 +44,5 @@ test('demo mode disables "Edit settings"', async () => {
   await app.openTab('Advanced');
 
   expect(getEditButton()).toBeDisabled();
+  expect(screen.getByText(/^The demo battery’s settings/)).toBeOnTheScreen();
 });

@@ -143,6 +143,13 @@ describe('route parameters', () => {
   });
 });
 
+test('the summary shows a value that never changed once, not as a range', async () => {
+  await renderHistory({ points: createRecentPoints(1) });
+
+  expect(screen.getByText('Summary')).toBeVisible();
+  expect(screen.queryByText(/^50.00 to 50.00/)).toBeNull();
+});
+
 describe('energy', () => {
   test('a session in progress is listed with its figures', async () => {
     await renderHistory({

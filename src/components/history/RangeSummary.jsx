@@ -25,15 +25,13 @@ export default function RangeSummary({ statistics }) {
       isSigned: false,
     }),
   });
-  const formatExtremes = (metric, { min, max }) => ({
-    quantity: {
-      number: t('history.valueRange', {
-        min: formatValue(metric, min).number,
-        max: formatValue(metric, max).number,
-      }),
-      unit: formatValue(metric, max).unit,
-    },
-  });
+
+  function formatExtremes(metric, extremes) {
+    const { number: min, unit } = formatValue(metric, extremes.min);
+    const { number: max } = formatValue(metric, extremes.max);
+    const number = min === max ? min : t('history.valueRange', { min, max });
+    return { quantity: { number, unit } };
+  }
 
   const values = {
     charged:
