@@ -4,41 +4,34 @@ import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import useHasActiveDevice from '../hooks/useHasActiveDevice';
-import AboutScreen from '../screens/AppSettings/AboutScreen';
-import AppSettingsScreen from '../screens/AppSettings/AppSettingsScreen';
-import BankEditorScreen from '../screens/Banks/BankEditorScreen';
-import BanksScreen from '../screens/Banks/BanksScreen';
-import BmsSettingsScreen from '../screens/BmsSettings/BmsSettingsScreen';
-import SettingsBackupsScreen from '../screens/BmsSettings/SettingsBackupsScreen';
-import SettingsCopyScreen from '../screens/BmsSettings/SettingsCopyScreen';
-import SettingsRestoreScreen from '../screens/BmsSettings/SettingsRestoreScreen';
-import DashboardEditorScreen from '../screens/DashboardEditor/DashboardEditorScreen';
-import DevicesScreen from '../screens/Devices/DevicesScreen';
-import DiagnosticsScreen from '../screens/Diagnostics/DiagnosticsScreen';
-import EventsScreen from '../screens/Events/EventsScreen';
-import HealthScreen from '../screens/Health/HealthScreen';
-import KeptHistoryScreen from '../screens/History/KeptHistoryScreen';
-import LoggerScreen from '../screens/Logger/LoggerScreen';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-const STACK_SCREENS = {
-  About: AboutScreen,
-  AppSettings: AppSettingsScreen,
-  BankEditor: BankEditorScreen,
-  Banks: BanksScreen,
-  BmsSettings: BmsSettingsScreen,
-  DashboardEditor: DashboardEditorScreen,
-  Devices: DevicesScreen,
-  Diagnostics: DiagnosticsScreen,
-  Events: EventsScreen,
-  Health: HealthScreen,
-  KeptHistory: KeptHistoryScreen,
-  Logger: LoggerScreen,
-  SettingsBackups: SettingsBackupsScreen,
-  SettingsCopy: SettingsCopyScreen,
-  SettingsRestore: SettingsRestoreScreen,
+/** A screen's modules load when it first opens, not at launch. */
+const SCREEN_LOADERS = {
+  About: () => require('../screens/AppSettings/AboutScreen').default,
+  AppSettings: () =>
+    require('../screens/AppSettings/AppSettingsScreen').default,
+  BankEditor: () => require('../screens/Banks/BankEditorScreen').default,
+  Banks: () => require('../screens/Banks/BanksScreen').default,
+  BmsSettings: () =>
+    require('../screens/BmsSettings/BmsSettingsScreen').default,
+  DashboardEditor: () =>
+    require('../screens/DashboardEditor/DashboardEditorScreen').default,
+  Devices: () => require('../screens/Devices/DevicesScreen').default,
+  Diagnostics: () =>
+    require('../screens/Diagnostics/DiagnosticsScreen').default,
+  Events: () => require('../screens/Events/EventsScreen').default,
+  Health: () => require('../screens/Health/HealthScreen').default,
+  KeptHistory: () => require('../screens/History/KeptHistoryScreen').default,
+  Logger: () => require('../screens/Logger/LoggerScreen').default,
+  SettingsBackups: () =>
+    require('../screens/BmsSettings/SettingsBackupsScreen').default,
+  SettingsCopy: () =>
+    require('../screens/BmsSettings/SettingsCopyScreen').default,
+  SettingsRestore: () =>
+    require('../screens/BmsSettings/SettingsRestoreScreen').default,
 };
 
 // From iOS 26 a swipe anywhere goes back, which would compete with a row's swipe and a chart's pan.
@@ -70,14 +63,14 @@ export default function StackNavigator() {
         {hasActiveDevice ? (
           <Stack.Screen name="Tabs" component={TabNavigator} />
         ) : (
-          <Stack.Screen name="Welcome" component={DevicesScreen} />
+          <Stack.Screen name="Welcome" getComponent={SCREEN_LOADERS.Devices} />
         )}
         <Stack.Group navigationKey={String(hasActiveDevice)}>
-          {Object.entries(STACK_SCREENS).map(([name, component]) => (
+          {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component}
+              getComponent={loadScreen}
               options={SCREEN_OPTIONS[name]}
             />
           ))}

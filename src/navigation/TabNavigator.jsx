@@ -1,19 +1,34 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import SlidingTabBar from '../components/layout/SlidingTabBar';
-import AdvancedScreen from '../screens/Advanced/AdvancedScreen';
-import CellsScreen from '../screens/Cells/CellsScreen';
-import DashboardScreen from '../screens/Dashboard/DashboardScreen';
-import HistoryScreen from '../screens/History/HistoryScreen';
-import MoreScreen from '../screens/More/MoreScreen';
 
 const Tabs = createBottomTabNavigator();
 
 const TAB_SCREENS = [
-  { name: 'Dashboard', component: DashboardScreen, icon: 'view-dashboard' },
-  { name: 'Cells', component: CellsScreen, icon: 'chart-bar' },
-  { name: 'Advanced', component: AdvancedScreen, icon: 'tune-variant' },
-  { name: 'History', component: HistoryScreen, icon: 'chart-timeline-variant' },
-  { name: 'More', component: MoreScreen, icon: 'dots-horizontal' },
+  {
+    name: 'Dashboard',
+    loadScreen: () => require('../screens/Dashboard/DashboardScreen').default,
+    icon: 'view-dashboard',
+  },
+  {
+    name: 'Cells',
+    loadScreen: () => require('../screens/Cells/CellsScreen').default,
+    icon: 'chart-bar',
+  },
+  {
+    name: 'Advanced',
+    loadScreen: () => require('../screens/Advanced/AdvancedScreen').default,
+    icon: 'tune-variant',
+  },
+  {
+    name: 'History',
+    loadScreen: () => require('../screens/History/HistoryScreen').default,
+    icon: 'chart-timeline-variant',
+  },
+  {
+    name: 'More',
+    loadScreen: () => require('../screens/More/MoreScreen').default,
+    icon: 'dots-horizontal',
+  },
 ];
 
 const renderTabBar = tabBarProps => <SlidingTabBar {...tabBarProps} />;
@@ -24,11 +39,11 @@ export default function TabNavigator() {
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
-      {TAB_SCREENS.map(({ name, component, icon }) => (
+      {TAB_SCREENS.map(({ name, loadScreen, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={loadScreen}
           options={{ tabBarIconName: icon }}
         />
       ))}
