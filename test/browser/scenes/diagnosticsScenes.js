@@ -1,15 +1,10 @@
-async function openDiagnostics({ t, tap, openTab }) {
-  await openTab('More');
-  await tap(t('more.items.Diagnostics.label'));
-}
-
 export const SCENES = [
   {
     name: 'diagnostics',
     seed: { devices: [{ name: 'House', autoConnect: false }] },
     async run(driver) {
       const { t, tap, capture, injectFault, scrollDown, waitForText } = driver;
-      await openDiagnostics(driver);
+      await driver.openFromMore('Diagnostics');
       await capture('diagnostics-offline');
       await scrollDown();
       await capture('diagnostics-no-recording');

@@ -1,10 +1,5 @@
 const HOUSE = { devices: [{ name: 'House' }] };
 
-async function openFromMore({ t, tap, openTab }, routeName) {
-  await openTab('More');
-  await tap(t(`more.items.${routeName}.label`));
-}
-
 /** Stores a flapping alarm, a cut-off, and an alarm whose start and end were not recorded. */
 async function storeEvents(preview, { deviceService, eventService }) {
   const nowTs = preview.platformAdapters.clock.now();
@@ -91,7 +86,7 @@ export const SCENES = [
     async run(driver) {
       const { t, tap, capture, waitForText } = driver;
       await driver.waitForState('connected');
-      await openFromMore(driver, 'Events');
+      await driver.openFromMore('Events');
       await waitForText(t('events.empty.title'));
       await capture('events-empty');
       await tap(t('common.back'));
@@ -107,7 +102,7 @@ export const SCENES = [
     async run(driver) {
       const { t, capture, waitForText } = driver;
       await driver.waitForState('connected');
-      await openFromMore(driver, 'Events');
+      await driver.openFromMore('Events');
       await driver.injectFault('overrideReading', {
         alarms: ['dischargeOvercurrent'],
         dischargeFet: false,
@@ -125,7 +120,7 @@ export const SCENES = [
     async run(driver) {
       const { t, capture, scrollDown, waitForText } = driver;
       await driver.waitForState('connected');
-      await openFromMore(driver, 'Health');
+      await driver.openFromMore('Health');
       await waitForText(t('health.summary.findings', { count: 4 }));
       await capture('health-findings');
       await scrollDown(720);
@@ -139,7 +134,7 @@ export const SCENES = [
     seed: { isDemo: true },
     async run(driver) {
       const { t, tap, capture, waitForText } = driver;
-      await openFromMore(driver, 'Health');
+      await driver.openFromMore('Health');
       await waitForText(t('health.findings.resistance.title', { number: 11 }));
       await capture('health-demo');
       await tap(t('health.conditions.empty.label'), 'radio');

@@ -29,14 +29,21 @@ export const loadScenes = () =>
 
 function createDriver(page, t, onCapture) {
   const findVisible = locator => locator.filter({ visible: true });
+  /** Taps the topmost control whose accessible name contains `name`. */
+  const tap = (name, role = 'button') =>
+    findVisible(page.getByRole(role, { name })).last().tap();
+  const openTab = routeName =>
+    page.getByRole('tab', { name: t(`common.tabs.${routeName}`) }).tap();
+
   return {
     page,
     t,
-    /** Taps the topmost control whose accessible name contains `name`. */
-    tap: (name, role = 'button') =>
-      findVisible(page.getByRole(role, { name })).last().tap(),
-    openTab: routeName =>
-      page.getByRole('tab', { name: t(`common.tabs.${routeName}`) }).tap(),
+    tap,
+    openTab,
+    async openFromMore(routeName) {
+      await openTab('More');
+      await tap(t(`more.items.${routeName}.label`));
+    },
     waitForText: text => findVisible(page.getByText(text)).first().waitFor(),
     /** Waits until the connection chip shows `state`. */
     waitForState: state =>
