@@ -41,7 +41,7 @@ test('a theme applies at once', async () => {
   });
 });
 
-test('the theme survives a restart', async () => {
+test('the theme persists across a restart', async () => {
   const app = await renderAppSettings();
 
   await app.press('Ocean', 'radio');
@@ -50,7 +50,7 @@ test('the theme survives a restart', async () => {
   expect(getTitle()).toHaveStyle({ color: THEMES.ocean.colors.onSurface });
 });
 
-test('°F survives a restart and applies to the Dashboard', async () => {
+test('°F persists across a restart and applies to the Dashboard', async () => {
   const app = await renderAppSettings({
     prepare: ({ faults }) => faults.overrideReading({ tempsC: [25, 20] }),
   });
@@ -62,7 +62,7 @@ test('°F survives a restart and applies to the Dashboard', async () => {
   expect(screen.getByLabelText('Temperature, 77.0 °F')).toBeOnTheScreen();
 });
 
-test("a device's logging interval survives a restart", async () => {
+test("a device's logging interval persists across a restart", async () => {
   const app = await renderAppSettings();
 
   await chooseOption(app, /^Record every/, '60 s');
@@ -71,7 +71,7 @@ test("a device's logging interval survives a restart", async () => {
   expect(screen.getByLabelText('Record every, 60 s')).toBeOnTheScreen();
 });
 
-test("a device's read-only mode survives a restart, and leaves other devices alone", async () => {
+test("a device's read-only mode persists across a restart, and does not affect other devices", async () => {
   const devices = [{ name: 'House' }, { name: 'E-bike', protocol: 'JK02_24S' }];
   const app = await renderAppSettings({ seed: { devices } });
 
@@ -82,7 +82,7 @@ test("a device's read-only mode survives a restart, and leaves other devices alo
   expect(screen.getByLabelText('Read-only mode, E-bike')).toBeChecked();
 });
 
-test('demo mode survives a restart', async () => {
+test('demo mode persists across a restart', async () => {
   const app = await renderAppSettings();
 
   await app.press(/^Demo mode/, 'switch');
@@ -151,7 +151,7 @@ describe('choosing 30 days with older history', () => {
     expect(await loadOldestAgeDays()).toBe(0);
   });
 
-  test('survives a restart when it is confirmed', async () => {
+  test('persists across a restart when it is confirmed', async () => {
     await app.press('Shorten history');
     await reopenAfterRestart(app);
 
