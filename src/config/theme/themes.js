@@ -31,7 +31,7 @@ function deriveColors(colors) {
     heroTrack: setAlpha(onHero, 0.16),
     heroDecoration: setAlpha(onHero, 0.05),
     heroStale: mixColors(colors.hero, colors.onHeroVariant, 0.55),
-    backdrop: setAlpha('#000510', 0.6),
+    backdrop: setAlpha('#000000', 0.6),
     shadow: setAlpha('#000510', 0.2),
     transparent: 'transparent',
   };
