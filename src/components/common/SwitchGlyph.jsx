@@ -8,7 +8,7 @@ import Animated, {
 const THUMB_TRAVEL = 18;
 
 /** The picture of a switch. The pressable around it has the role and the state. */
-export default function SwitchGlyph({ isOn, disabled = false }) {
+export default function SwitchGlyph({ isOn }) {
   const { colors } = useTheme();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
@@ -22,7 +22,7 @@ export default function SwitchGlyph({ isOn, disabled = false }) {
     backgroundColor: isOn ? colors.onPrimary : colors.outline,
   };
   return (
-    <View style={[styles.track, trackColors, disabled && styles.disabled]}>
+    <View style={[styles.track, trackColors]}>
       <Animated.View style={[styles.thumb, thumbColor, thumbPosition]} />
     </View>
   );
@@ -37,5 +37,4 @@ const styles = StyleSheet.create({
     borderRadius: 14,
   },
   thumb: { width: 20, height: 20, borderRadius: 10 },
-  disabled: { opacity: 0.45 },
 });

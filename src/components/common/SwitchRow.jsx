@@ -2,19 +2,13 @@ import ListRow from './ListRow';
 import SwitchGlyph from './SwitchGlyph';
 
 /** A row that is one switch. Other props go to ListRow. */
-export default function SwitchRow({
-  isOn,
-  onChange,
-  disabled = false,
-  ...rowProps
-}) {
+export default function SwitchRow({ isOn, onChange, ...rowProps }) {
   return (
     <ListRow
       role="switch"
       aria-checked={isOn}
-      disabled={disabled}
       onPress={() => onChange(!isOn)}
-      trailing={<SwitchGlyph isOn={isOn} disabled={disabled} />}
+      trailing={<SwitchGlyph isOn={isOn} />}
       {...rowProps}
     />
   );
