@@ -10,6 +10,9 @@ export const COMMAND_HEADER = [0xaa, 0x55, 0x90, 0xeb];
 export const COMMAND_OFFSETS = { register: 4, valueLength: 5, value: 6 };
 export const ACKNOWLEDGEMENT_REGISTER = 0xc8;
 
+/** The headers of everything that a BMS sends. */
+export const MESSAGE_HEADERS = [FRAME_HEADER, COMMAND_HEADER];
+
 /** `processed` does not prove that a value was stored; only a read-back does. */
 export const ACKNOWLEDGEMENT_STATUSES = {
   invalidParameter: 0,

@@ -1,16 +1,15 @@
 import { findNextHeader, hasBytesAt } from './bytes';
 import {
   ACKNOWLEDGEMENT_REGISTER,
-  COMMAND_HEADER,
   COMMAND_LENGTH,
   COMMAND_OFFSETS,
   FRAME_HEADER,
   FRAME_LENGTH,
   hasValidChecksum,
+  MESSAGE_HEADERS,
 } from './frame';
 import { createMessageSplitter } from './messageSplitter';
 
-const HEADERS = [FRAME_HEADER, COMMAND_HEADER];
 const HEADER_LENGTH = FRAME_HEADER.length;
 const CHECKSUM_OFFSET = FRAME_LENGTH - 1;
 
@@ -34,7 +33,11 @@ function parseAcknowledgement(bytes) {
 function parseFrame(bytes) {
   // A header inside the frame means that a notification was lost. The checksum alone would
   // accept one such splice in 256.
-  const nextHeaderOffset = findNextHeader(bytes, HEADER_LENGTH, HEADERS);
+  const nextHeaderOffset = findNextHeader(
+    bytes,
+    HEADER_LENGTH,
+    MESSAGE_HEADERS,
+  );
   if (nextHeaderOffset < CHECKSUM_OFFSET) {
     const isHeaderComplete = nextHeaderOffset + HEADER_LENGTH <= bytes.length;
     return isHeaderComplete
@@ -64,5 +67,5 @@ function parseMessage(bytes) {
  * and `{type: 'badFrame'}`.
  */
 export function createFrameAssembler() {
-  return createMessageSplitter(HEADERS, parseMessage);
+  return createMessageSplitter(MESSAGE_HEADERS, parseMessage);
 }

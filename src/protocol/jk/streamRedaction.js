@@ -1,21 +1,19 @@
 import { findNextHeader, hasBytesAt } from './bytes';
+import { encodeAcknowledgement } from './commands';
 import { DEVICE_INFO_FIELDS } from './deviceInfoTable';
 import { readField } from './fields';
 import {
-  ACKNOWLEDGEMENT_REGISTER,
   COMMAND_HEADER,
   COMMAND_LENGTH,
-  createCommand,
   FRAME_HEADER,
   FRAME_LENGTH,
   FRAME_TYPES,
   getFrameType,
+  MESSAGE_HEADERS,
   sealFrame,
 } from './frame';
 import { createFrameAssembler } from './frameAssembler';
 import { redactDeviceInfoFrame } from './redaction';
-
-const HEADERS = [FRAME_HEADER, COMMAND_HEADER];
 
 /** Printable ASCII without `:` to `@`, which are the high bytes of a JK04's floats. */
 const TEXT_RUN = /[ -9A-~]{4,}/g;
@@ -67,7 +65,7 @@ function redactMessage(bytes) {
   if (hasBytesAt(bytes, 0, COMMAND_HEADER)) {
     const event = parseFirstMessage(bytes, COMMAND_LENGTH);
     return event?.type === 'acknowledgement'
-      ? createCommand(ACKNOWLEDGEMENT_REGISTER, [event.status])
+      ? encodeAcknowledgement(event.status)
       : COMMAND_HEADER;
   }
   return [0];
@@ -87,11 +85,15 @@ function joinNotifications(notifications) {
 
 function redactStream(stream) {
   const output = new Uint8Array(stream.length);
-  let offset = findNextHeader(stream, 0, HEADERS);
+  let offset = findNextHeader(stream, 0, MESSAGE_HEADERS);
   while (offset < stream.length) {
     const replacement = redactMessage(stream.subarray(offset));
     output.set(replacement, offset);
-    offset = findNextHeader(stream, offset + replacement.length, HEADERS);
+    offset = findNextHeader(
+      stream,
+      offset + replacement.length,
+      MESSAGE_HEADERS,
+    );
   }
   return output;
 }
