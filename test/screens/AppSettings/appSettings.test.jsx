@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { THEMES } from '../../src/config/theme/themes';
-import { DAY_MS, MINUTE_MS } from '../../src/utils/timing';
-import { createPoints } from '../support/historyFixture';
+import { THEMES } from '../../../src/config/theme/themes';
+import { DAY_MS, MINUTE_MS } from '../../../src/utils/timing';
+import { createPoints } from '../../support/historyFixture';
 import {
   CONNECTION_DURATION_MS,
   renderConnectedApp,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 async function openAppSettings(app) {
   await app.openTab('More');
