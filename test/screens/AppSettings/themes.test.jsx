@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
-import { THEMES } from '../../src/config/theme/themes';
+import { THEMES } from '../../../src/config/theme/themes';
 import {
   createRecentPoints,
   listLines,
   renderHistory,
-} from '../support/historyScreen';
-import { renderApp, renderConnectedApp } from '../support/renderApp';
+} from '../../support/historyScreen';
+import { renderApp, renderConnectedApp } from '../../support/renderApp';
 
 async function chooseTheme(app, label) {
   await app.openFromMore(/^App settings/);
