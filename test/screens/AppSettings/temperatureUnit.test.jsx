@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderConnectedApp } from '../support/renderApp';
+import { renderConnectedApp } from '../../support/renderApp';
 
 const COLD_ALARM = {
   alarms: ['chargeUndertemperature'],
