@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
-import Sparkline from '../../src/components/dashboard/Sparkline';
-import TileTrend from '../../src/components/dashboard/TileTrend';
-import GaugeSegment from '../../src/components/indicators/GaugeSegment';
-import { renderConnectedApp, reportLayout } from '../support/renderApp';
+import Sparkline from '../../../src/components/dashboard/Sparkline';
+import TileTrend from '../../../src/components/dashboard/TileTrend';
+import GaugeSegment from '../../../src/components/indicators/GaugeSegment';
+import { renderConnectedApp, reportLayout } from '../../support/renderApp';
 
 test.each(['Current', 'Power', 'Temperature', 'Cell difference'])(
   'tapping the %s tile opens its history',
