@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { BLE_IDS } from '../../dev/devices/presets';
-import { openDevicesScreen } from '../support/deviceActions';
-import { CONNECTION_DURATION_MS, renderApp } from '../support/renderApp';
+import { BLE_IDS } from '../../../dev/devices/presets';
+import { openDevicesScreen } from '../../support/deviceActions';
+import { CONNECTION_DURATION_MS, renderApp } from '../../support/renderApp';
 
 const HOUSE = { name: 'House' };
 const BALANCER = { name: 'Workshop', protocol: 'JK04' };
