@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { CartesianChart } from 'victory-native';
-import { getCellColor } from '../../src/config/theme/cellColors';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/utils/timing';
-import { createPoints } from '../support/historyFixture';
+import { getCellColor } from '../../../src/config/theme/cellColors';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/utils/timing';
+import { createPoints } from '../../support/historyFixture';
 import {
   createRecentPoints,
   getChart,
@@ -13,7 +13,7 @@ import {
   listLines,
   NOW_TS,
   renderHistory,
-} from '../support/historyScreen';
+} from '../../support/historyScreen';
 
 const SPIKE_TS = NOW_TS - 12 * HOUR_MS;
 
