@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import HistoryScreen from '../../src/screens/History/HistoryScreen';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/timing';
-import { createPoints } from '../support/historyFixture';
+import HistoryScreen from '../../../src/screens/History/HistoryScreen';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/timing';
+import { createPoints } from '../../support/historyFixture';
 import {
   createRecentPoints,
   getChart,
   NOW_TS,
   renderHistory,
-} from '../support/historyScreen';
-import { renderApp } from '../support/renderApp';
+} from '../../support/historyScreen';
+import { renderApp } from '../../support/renderApp';
 
 const navigateToHistory = (app, params) =>
   app.perform(() =>
