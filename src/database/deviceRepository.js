@@ -1,5 +1,5 @@
 import {
-  createSaveProfileStatement,
+  buildSaveProfileStatement,
   parseProfileRow,
 } from './profileRepository';
 
@@ -71,7 +71,7 @@ export function createDeviceRepository(database) {
           `INSERT INTO device (${columnNames}) VALUES (${placeholders})`,
           getParameters(fields),
         ],
-        createSaveProfileStatement(fields.id, profile),
+        buildSaveProfileStatement(fields.id, profile),
       ]);
       const [row] = await database.executeSql(
         `${SELECT_DEVICES} WHERE id = ?`,

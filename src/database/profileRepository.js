@@ -11,7 +11,7 @@ export function parseProfileRow(row) {
 }
 
 /** Returns the Statement that stores `profile` for the device with `deviceId`. */
-export function createSaveProfileStatement(deviceId, profile) {
+export function buildSaveProfileStatement(deviceId, profile) {
   return [
     `INSERT OR REPLACE INTO profile
        (device_key, tiles_json, tile_size, indicator_style, logging_interval_s)
@@ -29,6 +29,6 @@ export function createSaveProfileStatement(deviceId, profile) {
 export function createProfileRepository(database) {
   return {
     saveProfile: (deviceId, profile) =>
-      database.executeBatch([createSaveProfileStatement(deviceId, profile)]),
+      database.executeBatch([buildSaveProfileStatement(deviceId, profile)]),
   };
 }
