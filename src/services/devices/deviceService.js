@@ -1,6 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 import { v4 as createUuid } from 'uuid';
-import { DEMO_DEVICE_ID } from '../../config/devices';
+import { DEMO_DEVICE_ID, isBattery } from '../../config/devices';
 import { getDefaultProfile } from '../../config/profile';
 import { createDeviceRepository } from '../../database/deviceRepository';
 import { createProfileRepository } from '../../database/profileRepository';
@@ -16,7 +16,6 @@ const DEMO_DEVICE_FIELDS = {
   chemistry: 'lifepo4',
 };
 
-const isBattery = device => device.kind !== 'logger';
 const getLastUsedAt = device => device.lastSeenAt ?? device.createdAt;
 
 /** Returns the id of the most recently seen battery, preferring those with `autoConnect`, or null. */
