@@ -1,4 +1,4 @@
-export const sumBy = (items, getValue) =>
+const sumBy = (items, getValue) =>
   items.reduce((sum, item) => sum + getValue(item), 0);
 
 export function getMedian(values) {
