@@ -212,14 +212,17 @@ describe.each(PACKS.map((pack, index) => ({ ...pack, index })))(
       );
     });
 
-    test('has its own settings stored, and received no write', async () => {
+    test('has its own settings stored', async () => {
       const { environment } = run.phone;
       const rows = await selectRows('bms_setting');
 
       expect(
         Object.fromEntries(rows.map(row => [row.setting_key, row.value])),
       ).toEqual(environment.getPeripheral(bleId).getSettings());
-      expect(environment.getSettingWrites(bleId)).toEqual([]);
+    });
+
+    test('received no write', () => {
+      expect(run.phone.environment.getSettingWrites(bleId)).toEqual([]);
     });
   },
 );

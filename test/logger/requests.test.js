@@ -25,7 +25,7 @@ describe('the setup window', () => {
     },
   );
 
-  test('opens with the button, and the configuration persists across a restart', async () => {
+  test('permits a configuration that persists across a restart', async () => {
     const { logger, connectPhone } = createHarness();
 
     logger.pressButton();
@@ -34,6 +34,16 @@ describe('the setup window', () => {
 
     expect(await connectPhone().getStatus()).toMatchObject({
       config: NEW_CONFIG,
+    });
+  });
+
+  test('closes at a restart', async () => {
+    const { logger, connectPhone } = createHarness();
+
+    logger.pressButton();
+    logger.restart();
+
+    expect(await connectPhone().getStatus()).toMatchObject({
       isSetupWindowOpen: false,
     });
   });

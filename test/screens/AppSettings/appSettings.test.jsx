@@ -71,15 +71,28 @@ test("a device's logging interval persists across a restart", async () => {
   expect(screen.getByLabelText('Record every, 60 s')).toBeOnTheScreen();
 });
 
-test("a device's read-only mode persists across a restart, and does not affect other devices", async () => {
-  const devices = [{ name: 'House' }, { name: 'E-bike', protocol: 'JK02_24S' }];
-  const app = await renderAppSettings({ seed: { devices } });
+describe("a device's read-only mode", () => {
+  async function turnOffForHouseAndRestart() {
+    const devices = [
+      { name: 'House' },
+      { name: 'E-bike', protocol: 'JK02_24S' },
+    ];
+    const app = await renderAppSettings({ seed: { devices } });
+    await app.press('Read-only mode, House', 'switch');
+    await reopenAfterRestart(app);
+  }
 
-  await app.press('Read-only mode, House', 'switch');
-  await reopenAfterRestart(app);
+  test('persists across a restart', async () => {
+    await turnOffForHouseAndRestart();
 
-  expect(screen.getByLabelText('Read-only mode, House')).not.toBeChecked();
-  expect(screen.getByLabelText('Read-only mode, E-bike')).toBeChecked();
+    expect(screen.getByLabelText('Read-only mode, House')).not.toBeChecked();
+  });
+
+  test('does not affect other devices', async () => {
+    await turnOffForHouseAndRestart();
+
+    expect(screen.getByLabelText('Read-only mode, E-bike')).toBeChecked();
+  });
 });
 
 test('demo mode persists across a restart', async () => {

@@ -23,16 +23,24 @@ test('45 A and 4.004 V are sent as 45,000 and 4,004', async () => {
   expect(listRawValues(app)).toEqual([45000, 4004]);
 });
 
-test('unsupported request voltages are hidden, and their constraints block nothing', async () => {
-  const app = await openSettingsEditor({
-    storedValues: { requestChargeV: null, requestFloatV: null },
+describe('unsupported request voltages', () => {
+  const storedValues = { requestChargeV: null, requestFloatV: null };
+
+  test('are hidden', async () => {
+    await openSettingsEditor({ storedValues });
+
+    expect(screen.getByLabelText('Full voltage')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Requested/)).toBeNull();
   });
 
-  await app.enterText('Full voltage', '3.6');
-  await app.saveAndConfirm();
+  test('do not constrain another setting', async () => {
+    const app = await openSettingsEditor({ storedValues });
 
-  expect(screen.queryByText(/^Requested/)).toBeNull();
-  expect(app.bms.getSettings().socFullV).toBe(3.6);
+    await app.enterText('Full voltage', '3.6');
+    await app.saveAndConfirm();
+
+    expect(app.bms.getSettings().socFullV).toBe(3.6);
+  });
 });
 
 test('a write waits 1 s after the settings read, and a read-back follows it', async () => {

@@ -233,7 +233,7 @@ describe('kept history', () => {
     return app;
   }
 
-  test('the range ends at the last point, and can be exported', async () => {
+  test('the default range exports a point from ten days ago', async () => {
     const app = await openKeptHistory();
 
     await app.press('Export CSV');
