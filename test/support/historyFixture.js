@@ -2,7 +2,7 @@ import { range as createRange } from 'd3-array';
 import { createDeviceService } from '../../src/services/devices/deviceService';
 import { createHistoryService } from '../../src/services/history/historyService';
 import { createPreferenceService } from '../../src/services/preferenceService';
-import { SECOND_MS } from '../../src/utils/timing';
+import { MINUTE_MS, SECOND_MS } from '../../src/utils/timing';
 import { createSimulatedClock } from './simulatedClock';
 import { openTestDatabase } from './testDatabase';
 import { createPreferenceStorage } from './testPhone';
@@ -43,6 +43,17 @@ export function createPoints({
     ),
   }));
 }
+
+export const START_TS = Date.UTC(2027, 0, 10, 8);
+
+/** Returns `count` points, one a minute from START_TS. */
+export const createMinutePoints = (count, fields) =>
+  createPoints({
+    fromTs: START_TS,
+    durationMs: (count - 1) * MINUTE_MS,
+    intervalS: 60,
+    ...fields,
+  });
 
 /** Creates the history service and what it depends on over `database`, with one saved BMS. */
 export async function createHistoryFixture(

@@ -1,15 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/timing';
-import { createPoints, openHistory } from '../../support/historyFixture';
-
-const START_TS = Date.UTC(2027, 0, 10, 8);
-
-const createMinutes = (count, fields) =>
-  createPoints({
-    fromTs: START_TS,
-    durationMs: (count - 1) * MINUTE_MS,
-    intervalS: 60,
-    ...fields,
-  });
+import {
+  createMinutePoints,
+  createPoints,
+  openHistory,
+  START_TS,
+} from '../../support/historyFixture';
 
 let history;
 
@@ -28,7 +23,7 @@ test('a device without points has an empty history', async () => {
 });
 
 test('the extent and the series are known for an empty range', async () => {
-  await history.importPoints(createMinutes(3));
+  await history.importPoints(createMinutePoints(3));
 
   expect(await history.loadHistory({ toTs: START_TS - DAY_MS })).toMatchObject({
     extent: { firstTs: START_TS, lastTs: START_TS + 2 * MINUTE_MS },
@@ -38,7 +33,7 @@ test('the extent and the series are known for an empty range', async () => {
 
 test('a balancer has only voltages', async () => {
   await history.importPoints(
-    createMinutes(3, { currentA: null, socPct: null, tempsC: null }),
+    createMinutePoints(3, { currentA: null, socPct: null, tempsC: null }),
   );
 
   const { availableSeries, statistics } = await history.loadHistory();
@@ -53,8 +48,8 @@ test('a balancer has only voltages', async () => {
 
 test('statistics summarize each metric', async () => {
   await history.importPoints([
-    ...createMinutes(1, { packV: 50, currentA: -10, tempsC: [-5, 15] }),
-    ...createMinutes(1, {
+    ...createMinutePoints(1, { packV: 50, currentA: -10, tempsC: [-5, 15] }),
+    ...createMinutePoints(1, {
       fromTs: START_TS + MINUTE_MS,
       packV: 54,
       currentA: 20,
@@ -79,7 +74,7 @@ test.each([
 ])('a one-point spike is in the chart of %s', async (_, spanMs) => {
   const spikeTs = START_TS + 30 * MINUTE_MS;
   await history.importPoints(
-    createMinutes(60, {
+    createMinutePoints(60, {
       intervalS: 5,
       packV: ts => (ts === spikeTs ? 58 : 50),
     }),
@@ -118,7 +113,7 @@ test('a gap inside one bucket breaks the line once', async () => {
   const isLost = ({ ts }) =>
     ts > START_TS + 6 * MINUTE_MS && ts < START_TS + 7 * MINUTE_MS;
   await history.importPoints(
-    createMinutes(15, { intervalS: 5 }).filter(point => !isLost(point)),
+    createMinutePoints(15, { intervalS: 5 }).filter(point => !isLost(point)),
   );
 
   const { chart } = await history.loadHistory({

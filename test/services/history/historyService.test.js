@@ -1,9 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/timing';
-import { createPoints, openHistory } from '../../support/historyFixture';
+import {
+  createMinutePoints,
+  openHistory,
+  START_TS,
+} from '../../support/historyFixture';
 import { flushPromises } from '../../support/simulatedClock';
 import { DATABASE_VARIANTS } from '../../support/testDatabase';
 
-const START_TS = Date.UTC(2027, 0, 10, 8);
 const HISTORY_TABLES = [
   'history_point',
   'history_rollup',
@@ -11,13 +14,15 @@ const HISTORY_TABLES = [
   'history_session',
 ];
 
-const createMinutes = (count, fields) =>
-  createPoints({
-    fromTs: START_TS,
-    durationMs: (count - 1) * MINUTE_MS,
-    intervalS: 60,
-    ...fields,
-  });
+/** The times are fractional, as those of a zoomed range are. */
+const createOneCellQuery = history => ({
+  deviceId: history.deviceId,
+  source: 'all',
+  metric: 'cellV',
+  cellIndex: 2,
+  fromTs: START_TS - 0.5,
+  toTs: START_TS + HOUR_MS + 0.5,
+});
 
 async function countHistoryRows({ database }) {
   const [{ count }] = await database.executeSql(
@@ -38,10 +43,10 @@ describe.each(DATABASE_VARIANTS)(
     });
 
     test('an import skips and does not count points that are stored', async () => {
-      await history.importPoints(createMinutes(3));
+      await history.importPoints(createMinutePoints(3));
 
       const result = await history.importPoints(
-        createMinutes(5, { packV: 40 }),
+        createMinutePoints(5, { packV: 40 }),
       );
 
       const { chart } = await history.loadHistory({
@@ -59,7 +64,7 @@ describe.each(DATABASE_VARIANTS)(
         historyService.importPoints(
           deviceId,
           'logger',
-          createMinutes(3, { currentA: 10 }),
+          createMinutePoints(3, { currentA: 10 }),
           {
             extraStatements: [['UPDATE missing_table SET cursor = 1']],
           },
@@ -71,9 +76,9 @@ describe.each(DATABASE_VARIANTS)(
 
     test('erasing a device erases its history', async () => {
       history.historyService.start();
-      await history.importPoints(createMinutes(5, { currentA: 10 }));
+      await history.importPoints(createMinutePoints(5, { currentA: 10 }));
       await history.importPoints(
-        createMinutes(1, { fromTs: START_TS + HOUR_MS }),
+        createMinutePoints(1, { fromTs: START_TS + HOUR_MS }),
       );
 
       await history.deviceService.deleteDevice(history.deviceId, {
@@ -87,7 +92,7 @@ describe.each(DATABASE_VARIANTS)(
     test('an import into a device that is being erased leaves no rows', async () => {
       await history.database.executeSql('DELETE FROM device');
 
-      await expect(history.importPoints(createMinutes(3))).rejects.toThrow(
+      await expect(history.importPoints(createMinutePoints(3))).rejects.toThrow(
         'no device',
       );
 
@@ -95,16 +100,11 @@ describe.each(DATABASE_VARIANTS)(
     });
 
     test('a chart of one cell has only that cell', async () => {
-      await history.importPoints(createMinutes(2));
+      await history.importPoints(createMinutePoints(2));
 
-      const chart = await history.historyService.loadChart({
-        deviceId: history.deviceId,
-        source: 'all',
-        metric: 'cellV',
-        cellIndex: 2,
-        fromTs: START_TS - 0.5,
-        toTs: START_TS + HOUR_MS + 0.5,
-      });
+      const chart = await history.historyService.loadChart(
+        createOneCellQuery(history),
+      );
 
       expect(chart.series).toMatchObject([
         { metric: 'cellV', index: 2, mean: [3.32, 3.32] },
@@ -112,16 +112,11 @@ describe.each(DATABASE_VARIANTS)(
     });
 
     test('a summary of one cell covers only that cell', async () => {
-      await history.importPoints(createMinutes(2));
+      await history.importPoints(createMinutePoints(2));
 
-      const summary = await history.historyService.loadSummary({
-        deviceId: history.deviceId,
-        source: 'all',
-        metric: 'cellV',
-        cellIndex: 2,
-        fromTs: START_TS - 0.5,
-        toTs: START_TS + HOUR_MS + 0.5,
-      });
+      const summary = await history.historyService.loadSummary(
+        createOneCellQuery(history),
+      );
 
       expect(summary).toEqual({ min: 3.32, mean: 3.32, max: 3.32 });
     });
@@ -129,7 +124,7 @@ describe.each(DATABASE_VARIANTS)(
     test('the used storage grows with the history', async () => {
       const emptyBytes = await history.historyService.loadStorageBytes();
 
-      await history.importPoints(createMinutes(120));
+      await history.importPoints(createMinutePoints(120));
 
       expect(await history.historyService.loadStorageBytes()).toBeGreaterThan(
         emptyBytes,
@@ -146,12 +141,12 @@ describe('on one engine', () => {
   });
 
   test('extra statements also run when every point is a duplicate', async () => {
-    await history.importPoints(createMinutes(1), 'logger');
+    await history.importPoints(createMinutePoints(1), 'logger');
 
     await history.historyService.importPoints(
       history.deviceId,
       'logger',
-      createMinutes(1),
+      createMinutePoints(1),
       {
         extraStatements: [['UPDATE device SET name = ?', ['Synced']]],
       },
@@ -163,7 +158,7 @@ describe('on one engine', () => {
   });
 
   test('concurrent imports give the result of consecutive ones', async () => {
-    const points = createMinutes(7, { currentA: 10 });
+    const points = createMinutePoints(7, { currentA: 10 });
 
     await Promise.all(points.map(point => history.importPoints([point])));
 
@@ -174,16 +169,16 @@ describe('on one engine', () => {
 
   test('a value that is no number is refused', async () => {
     await expect(
-      history.importPoints(createMinutes(1, { packV: NaN })),
+      history.importPoints(createMinutePoints(1, { packV: NaN })),
     ).rejects.toThrow('NaN');
   });
 
   test('`changed` names the first and last new point', async () => {
-    await history.importPoints(createMinutes(1));
+    await history.importPoints(createMinutePoints(1));
     const listener = jest.fn();
     history.historyService.on('changed', listener);
 
-    await history.importPoints(createMinutes(3));
+    await history.importPoints(createMinutePoints(3));
 
     expect(listener.mock.calls).toEqual([
       [
@@ -197,7 +192,7 @@ describe('on one engine', () => {
   });
 
   test('the history of a deleted device can be kept and read', async () => {
-    await history.importPoints(createMinutes(3));
+    await history.importPoints(createMinutePoints(3));
 
     await history.deviceService.deleteDevice(history.deviceId, {
       keepHistory: true,
