@@ -37,9 +37,8 @@ export const SCENES = [
   {
     name: 'appearance-settings',
     seed: { devices: DEVICES },
-    async run({ t, tap, openTab, capture, scrollDown }) {
-      await openTab('More');
-      await tap(t('more.items.AppSettings.label'));
+    async run({ t, tap, openFromMore, capture, scrollDown }) {
+      await openFromMore('AppSettings');
       await capture('app-settings');
       await tap(t('appSettings.retention.label'));
       await tap(t('appSettings.retention.days', { count: 30 }), 'radio');

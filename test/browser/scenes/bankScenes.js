@@ -48,17 +48,12 @@ function addSimulatedPacks({ environment }) {
   );
 }
 
-async function openBanks({ t, tap, openTab }) {
-  await openTab('More');
-  await tap(t('more.items.Banks.label'));
-}
-
 export const SCENES = [
   {
     name: 'banks-no-packs',
     seed: { isDemo: true },
     async run(driver) {
-      await openBanks(driver);
+      await driver.openFromMore('Banks');
       await driver.capture('banks-no-packs');
     },
   },
@@ -70,7 +65,7 @@ export const SCENES = [
       const { t, tap, page, capture, injectFault, scrollDown, waitForText } =
         driver;
       const name = 'House bank';
-      await openBanks(driver);
+      await driver.openFromMore('Banks');
       await capture('banks-empty');
       await tap(t('banks.create'));
       await tap(t('common.save'));
