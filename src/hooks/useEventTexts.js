@@ -46,7 +46,7 @@ export default function useEventTexts(entry, nowTs) {
         quantity: formatQuantity('current', reading.currentA),
       },
       reading.socPct !== null && {
-        label: t('metrics.socPct'),
+        label: t('events.readings.charge'),
         quantity: formatQuantity('percent', reading.socPct),
       },
     ].filter(Boolean);
