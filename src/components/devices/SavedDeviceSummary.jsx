@@ -29,9 +29,8 @@ export default function SavedDeviceSummary({ device, label, onPress }) {
       : t('devices.saved.seen', { age: formatAge(device.lastSeenAt, nowTs) });
   }
 
-  const description = isLogger
-    ? t('devices.logger')
-    : `${device.protocol} · ${formatState()}`;
+  const deviceType = isLogger ? t('devices.logger') : device.protocol;
+  const description = `${deviceType} · ${formatState()}`;
   const stateOfCharge =
     socPct === null ? null : formatQuantity('percent', socPct);
   return (

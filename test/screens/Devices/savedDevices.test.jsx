@@ -72,9 +72,10 @@ test('tapping a logger opens its screen', async () => {
     protocol: 'none',
     model: null,
     serialNumber: null,
+    lastSeenAt: START_TIME_MS - 3 * DAY_MS,
   };
   const app = await renderDevicesScreen([HOUSE, logger]);
-  await app.press('Shed, Logger');
+  await app.press('Shed, Logger · seen 3 days ago');
   expect(screen.UNSAFE_getByType(LoggerScreen).props.route.params).toEqual({
     deviceId: 'logger1',
   });
