@@ -15,7 +15,7 @@ function buildUpdateStatements(deviceKey, valuesByColumn) {
 }
 
 /** Returns the Statements that move the cursor, for the transaction of a batch. */
-export const createCursorStatements = (deviceKey, { logId, cursor }) =>
+export const buildCursorStatements = (deviceKey, { logId, cursor }) =>
   buildUpdateStatements(deviceKey, { log_id: logId, cursor });
 
 /** @returns {import('../types/loggerSync').StoredLoggerState} */
@@ -42,7 +42,7 @@ export function createLoggerRepository(database) {
       updateState(deviceKey, { status_json: JSON.stringify(status) }),
 
     saveCursor: (deviceKey, position) =>
-      database.executeBatch(createCursorStatements(deviceKey, position)),
+      database.executeBatch(buildCursorStatements(deviceKey, position)),
 
     saveLastSyncTs: (deviceKey, lastSyncTs) =>
       updateState(deviceKey, { last_sync_ts: lastSyncTs }),

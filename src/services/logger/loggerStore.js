@@ -1,6 +1,6 @@
 import { findTargetBattery, getTargetKey } from '../../battery/targetMatching';
 import {
-  createCursorStatements,
+  buildCursorStatements,
   createLoggerRepository,
 } from '../../database/loggerRepository';
 
@@ -89,7 +89,7 @@ export function createLoggerStore(
         batteryId,
         'logger',
         records,
-        { extraStatements: createCursorStatements(device.key, position) },
+        { extraStatements: buildCursorStatements(device.key, position) },
       );
       updateState(position);
       return importedCount;
