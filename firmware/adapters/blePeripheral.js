@@ -3,10 +3,10 @@ import {
   LOGGER_RESPONSE_CHARACTERISTIC,
   LOGGER_SERVICE_UUID,
 } from '../../src/protocol/logger/gatt';
+import { ATT_HEADER_LENGTH } from '../../src/utils/attHeader';
 
 const ADVERTISED_NAME = 'Cellvane Logger';
 const PREFERRED_MTU = 247;
-const ATT_HEADER_LENGTH = 3;
 
 /**
  * Serves the logger's GATT service to one phone at a time, since the second connection is the BMS's.

@@ -1,10 +1,10 @@
 import { decodeCommand } from '../protocol/jk/commandDecoder';
 import { encodeAcknowledgement } from '../protocol/jk/commands';
 import { JK_CHARACTERISTIC } from '../protocol/jk/gatt';
+import { ATT_HEADER_LENGTH } from '../utils/attHeader';
 import CodedError from '../utils/CodedError';
 import { createTimerGroup } from './timerGroup';
 
-const ATT_HEADER_LENGTH = 3;
 /** A write that follows a settings request sooner than this is acknowledged and not stored. */
 const WRITE_LOCKOUT_MS = 1000;
 

@@ -1,10 +1,10 @@
+import { ATT_HEADER_LENGTH } from '../../utils/attHeader';
 import CodedError from '../../utils/CodedError';
 import { assertAdapterIsOn } from './adapterState';
 import { decodeBase64, encodeBase64 } from './base64';
 
 const DEFAULT_MTU = 23;
 const REQUESTED_MTU = 512;
-const ATT_HEADER_LENGTH = 3;
 
 /**
  * Creates one connection attempt to `bleId` and the link that results. A closed link is never

@@ -1,3 +1,4 @@
+import { ATT_HEADER_LENGTH } from '../../utils/attHeader';
 import { concatBytes } from '../jk/bytes';
 import { decodeMessage, encodeMessage } from './message';
 
@@ -11,7 +12,6 @@ const COUNTER_MASK = 0x1f;
 export const WINDOW_PACKET_COUNT = 8;
 const PACKETS_PER_ACKNOWLEDGEMENT = WINDOW_PACKET_COUNT / 2;
 const MAX_MESSAGE_LENGTH = 4096;
-const ATT_HEADER_LENGTH = 3;
 
 const getCounterDistance = (from, to) => (to - from) & COUNTER_MASK;
 
