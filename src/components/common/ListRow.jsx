@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ROW_PRESSED_SCALE, SPACING } from '../../config/theme/dimensions';
 import IconBadge from './IconBadge';
 import ScalePressable from './ScalePressable';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
+
+/** Above this font scale the text needs the icon's room. */
+const MAX_ICON_FONT_SCALE = 1.5;
 
 /**
  * A row of a RowGroup. `value` is a string or an element, and moves below a label that leaves it no room.
@@ -20,9 +23,12 @@ export default function ListRow({
   onPress,
   ...pressableProps
 }) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
-      {icon && <IconBadge name={icon} color={iconColor} size={40} />}
+      {icon && fontScale <= MAX_ICON_FONT_SCALE && (
+        <IconBadge name={icon} color={iconColor} size={40} />
+      )}
       <View style={styles.body}>
         <View style={styles.texts}>
           <ThemedText variant={icon ? 'bodyStrong' : 'body'} color={labelColor}>
